@@ -1,0 +1,11 @@
+import { deleteExpiredIdempotencyKeys } from '../../platform/http/idempotency.js';
+import { deleteExpiredRateLimits } from '../../platform/rateLimits.js';
+
+export const jobs = [
+  {
+    name: 'deleteExpiredIdempotencyKeys',
+    schedule: '10 21 * * *',
+    run: deleteExpiredIdempotencyKeys,
+  },
+  { name: 'deleteExpiredRateLimits', schedule: '20 * * * *', run: deleteExpiredRateLimits },
+];

@@ -1,0 +1,66 @@
+import knex from 'knex';
+import pg from 'pg';
+
+const { builtins, getTypeParser } = pg.types;
+const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
+
+// Rows hold JSON-ready values. pg's default for DATE is a local-time Date, a day early in India.
+const typeParsers = new Map([
+  [builtins.DATE, (text) => text],
+  [builtins.INT8, Number],
+  [builtins.NUMERIC, Number],
+  [builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString()],
+]);
+const types = {
+  getTypeParser: (oid, format) => typeParsers.get(oid) ?? getTypeParser(oid, format),
+};
+
+const toSnakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+const toCamelCase = (name) => name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+
+const camelizeRows = (rows) => {
+  if (typeof rows[0] !== 'object' || rows[0] === null) return rows;
+  const namePairs = Object.keys(rows[0]).map((column) => [column, toCamelCase(column)]);
+  return rows.map((row) => {
+    const record = {};
+    for (const [column, property] of namePairs) record[property] = row[column];
+    return record;
+  });
+};
+
+/** `result` is a row array, a single row, a row count, or pg's result object for raw SQL. */
+const camelizeResult = (result) => {
+  if (Array.isArray(result)) return camelizeRows(result);
+  if (result instanceof pg.Result)
+    return { rowCount: result.rowCount, rows: camelizeRows(result.rows) };
+  return camelizeRows([result])[0];
+};
+
+/** Creates a knex instance that maps camelCase identifiers to snake_case columns and back. */
+export const createDatabase = ({ databaseUrl, databasePoolSize = 10 }) =>
+  knex({
+    client: 'pg',
+    connection: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: 5000,
+      keepAlive: true,
+      types,
+    },
+    pool: { min: 0, max: databasePoolSize },
+    acquireConnectionTimeout: 10_000,
+    // Keeps bound values, which are users' data, out of error messages and logs.
+    compileSqlOnError: false,
+    wrapIdentifier: (name, quoteIdentifier) => quoteIdentifier(toSnakeCase(name)),
+    postProcessResponse: camelizeResult,
+  });
+
+/** Runs raw SQL with `:name` bindings and returns its rows. */
+export const queryRows = async (db, sql, bindings = {}) => (await db.raw(sql, bindings)).rows;
+
+/** Runs raw SQL with `:name` bindings and returns its first row, or undefined. */
+export const queryRow = async (db, sql, bindings) => (await queryRows(db, sql, bindings))[0];
+
+/** Blocks until the transaction `db` holds the lock named `key`. Commit or rollback releases it. */
+export const acquireLock = (db, key) =>
+  db.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [key]);

@@ -1,0 +1,26 @@
+import { ValidationError } from './errors.js';
+
+export const PAGE_SIZE = 20;
+
+/**
+ * Decodes a keyset cursor and checks it against `keySchema`, since it is client input.
+ * @returns the sort key of the previous page's last row, or null for the first page
+ */
+export const decodeCursor = (cursor, keySchema) => {
+  if (!cursor) return null;
+  try {
+    return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new ValidationError({ cursor: 'This page link is not valid. Reload the list.' });
+  }
+};
+
+/** Builds `{items, nextCursor}` from `rows`, which were fetched with a limit of `pageSize + 1`. */
+export const buildPage = (rows, getSortKey, pageSize = PAGE_SIZE) => {
+  const items = rows.slice(0, pageSize);
+  if (rows.length <= pageSize) return { items, nextCursor: null };
+  return {
+    items,
+    nextCursor: Buffer.from(JSON.stringify(getSortKey(items.at(-1)))).toString('base64url'),
+  };
+};

@@ -1,0 +1,48 @@
+/** The dev entry point of the backend: the production server, with stand-ins handed in. */
+import { fileURLToPath } from 'node:url';
+import { startBackend, waitForShutdownSignal } from '@chalklane/backend/backend';
+import { createContext } from '@chalklane/backend/platform/context';
+import { setUpDevDatabase } from './database.js';
+import { startMailServer } from './mailServer.js';
+import { createDatabaseIfMissing, getDatabaseUrl } from './postgres.js';
+import { buildDevServer } from './server.js';
+import { createDevSettings } from './settings.js';
+
+const {
+  HOST = '127.0.0.1',
+  PORT = '4000',
+  PUBLIC_URL = `http://127.0.0.1:${PORT}`,
+  APP_URL,
+} = process.env;
+const DATABASE_URL = process.env.DATABASE_URL || getDatabaseUrl('chalklane_dev');
+const UPLOADS_DIRECTORY = fileURLToPath(new URL('../../.data/uploads', import.meta.url));
+
+const runDevBackend = async () => {
+  await createDatabaseIfMissing(DATABASE_URL);
+  const mailServer = await startMailServer();
+  const settings = createDevSettings({
+    DATABASE_URL,
+    HOST,
+    PORT,
+    PUBLIC_URL,
+    UPLOADS_DIRECTORY,
+    SMTP_URL: mailServer.url,
+  });
+  const context = createContext(settings);
+  await setUpDevDatabase(context, console.log);
+  const stopBackend = await startBackend(context, await buildDevServer(context, mailServer));
+
+  console.log('Chalklane is ready.');
+  if (APP_URL) console.log(`  App    ${APP_URL}`);
+  console.log(`  Inbox  ${PUBLIC_URL}/dev/inbox`);
+  console.log(`  API    ${PUBLIC_URL}/openapi.json`);
+
+  await waitForShutdownSignal();
+  await stopBackend();
+  await mailServer.stop();
+};
+
+await runDevBackend().catch((error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,4 @@
+import { extractText } from 'unpdf';
+
+export const extractPdfText = async (bytes) =>
+  (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
