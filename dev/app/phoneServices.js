@@ -1,0 +1,6 @@
+import { DateTimePicker } from '@chalklane/frontend/src/services/DateTimePicker';
+import { files } from '@chalklane/frontend/src/services/files';
+import { tokenStore } from '@chalklane/frontend/src/services/tokenStore';
+
+/** The real services, without Crashlytics, which Expo Go lacks. */
+export const platformServices = { DateTimePicker, files, tokenStore };

@@ -1,0 +1,32 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
+import { AuthProvider } from './src/context/AuthContext';
+import { DataProvider } from './src/context/DataContext';
+import { ListingScopeProvider } from './src/context/ListingScopeContext';
+import { OutboxProvider } from './src/context/OutboxContext';
+import { ServicesProvider } from './src/context/ServicesContext';
+import { ToastProvider } from './src/context/ToastContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+export const App = ({ services }) => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <ServicesProvider services={services}>
+        <ErrorBoundary onError={services.crashReporter.recordError}>
+          <ToastProvider>
+            <DataProvider>
+              <AuthProvider>
+                <OutboxProvider>
+                  <ListingScopeProvider>
+                    <RootNavigator />
+                  </ListingScopeProvider>
+                </OutboxProvider>
+              </AuthProvider>
+            </DataProvider>
+          </ToastProvider>
+        </ErrorBoundary>
+      </ServicesProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);

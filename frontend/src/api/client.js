@@ -1,0 +1,80 @@
+import { create as createAxios } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { ApiError } from './ApiError';
+
+const TIMEOUT_MS = 12_000;
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+/** The one HTTP client. Calls resolve to the reply's body and reject with an ApiError. */
+export const client = createAxios({
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+const errorListeners = new Set();
+let authorizationHeader = null;
+let unconfirmedWrite = null;
+
+export const configureClient = ({ apiUrl, httpAdapter }) => {
+  client.defaults.baseURL = apiUrl;
+  if (httpAdapter) client.defaults.adapter = httpAdapter;
+};
+
+export const setSessionToken = (token) => {
+  authorizationHeader = token && `Bearer ${token}`;
+};
+
+/** Calls `listener(apiError)` for each failed call of the current session. Returns its remover. */
+export const addErrorListener = (listener) => {
+  errorListeners.add(listener);
+  return () => {
+    errorListeners.delete(listener);
+  };
+};
+
+/**
+ * The server may have applied a write whose reply was lost. If the next write is the same one
+ * (the user tapped Save again), it reuses the key and so cannot be applied twice.
+ */
+const getIdempotencyKey = ({ method, url, data }) => {
+  const fingerprint = JSON.stringify([method, url, data]);
+  const isRepeat = unconfirmedWrite?.fingerprint === fingerprint && !(data instanceof FormData);
+  if (!isRepeat) unconfirmedWrite = { fingerprint, key: randomUUID() };
+  return unconfirmedWrite.key;
+};
+
+client.interceptors.request.use((config) => {
+  if (authorizationHeader) config.headers.Authorization = authorizationHeader;
+  if (config.method !== 'get') config.headers['Idempotency-Key'] ??= getIdempotencyKey(config);
+  return config;
+});
+
+client.interceptors.response.use(
+  ({ config, data }) => {
+    if (config.headers['Idempotency-Key'] === unconfirmedWrite?.key) unconfirmedWrite = null;
+    return data;
+  },
+  (axiosError) => {
+    const error = ApiError.fromAxiosError(axiosError);
+    const isCurrentSession =
+      (axiosError.config?.headers.Authorization ?? null) === authorizationHeader;
+    if (isCurrentSession) errorListeners.forEach((listener) => listener(error));
+    throw error;
+  },
+);
+
+/** Posts `filePart` (from the `files` service) as multipart. `onProgress` receives 0 to 1. */
+export const postFile = (url, filePart, { params, onProgress } = {}) => {
+  const formData = new FormData();
+  formData.append('file', filePart);
+  return client.postForm(url, formData, {
+    params,
+    timeout: TRANSFER_TIMEOUT_MS,
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  });
+};
+
+export const downloadBytes = async (url, params) =>
+  new Uint8Array(
+    await client.get(url, { params, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
+  );

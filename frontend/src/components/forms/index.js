@@ -1,0 +1,13 @@
+export { ChipSelect, ChipsField } from './ChipsField';
+export { DateField, TimeField } from './DateTimeField';
+export { Field } from './Field';
+export { FormScreen } from './FormScreen';
+export { FormSheet } from './FormSheet';
+export { PickerButton } from './PickerButton';
+export { ScheduleFields } from './ScheduleFields';
+export { SelectField } from './SelectField';
+export { SubmitButton } from './SubmitButton';
+export { SwitchField } from './SwitchField';
+export { AmountField, NumberField, TextField } from './TextField';
+export { useUnsavedChangesGuard } from './unsavedChanges';
+export { createSubmitHandler, useSchemaForm } from './useSchemaForm';

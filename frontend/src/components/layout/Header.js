@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles/theme';
+import { Column, IconButton, Row, Text } from '../ui';
+
+export const Header = ({ title, subtitle, actions, isTabRoot, onBack }) => {
+  const navigation = useNavigation();
+  const hasBackButton = Boolean(onBack) || (!isTabRoot && navigation.canGoBack());
+  return (
+    <Row gap="xs" style={[styles.header, !hasBackButton && styles.withoutBackButton]}>
+      {hasBackButton && (
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <Column fill>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={isTabRoot ? 'title' : 'subheading'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, padding: spacing.xs },
+  withoutBackButton: { paddingLeft: spacing.lg },
+});

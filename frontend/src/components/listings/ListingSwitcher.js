@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useListingScope } from '../../context/ListingScopeContext';
+import { Toolbar } from '../layout';
+import { ActionSheet } from '../modals/ActionSheet';
+import { Chip, ChipGroup, Icon } from '../ui';
+
+const ALL_LISTINGS = { id: null, name: 'All listings' };
+
+const getListingLabel = (listing) => listing.name || 'Untitled listing';
+
+/** Selects the listing that provider screens show. It is hidden for a provider with one listing. */
+export const ListingSwitcher = ({ allowsAll = false }) => {
+  const { listings, listingId, activeListing, selectListing } = useListingScope();
+  const [isOpen, setIsOpen] = useState(false);
+  if (listings.length < 2) return null;
+
+  const selected = allowsAll && !listingId ? ALL_LISTINGS : activeListing;
+  const actions = (allowsAll ? [ALL_LISTINGS, ...listings] : listings).map((listing) => ({
+    id: listing.id,
+    title: getListingLabel(listing),
+    subtitle: listing.locality,
+    icon: listing.id ? 'storefront-outline' : 'albums-outline',
+    trailing: listing === selected && <Icon name="checkmark" color="primary" />,
+    onPress: () => selectListing(listing.id),
+  }));
+
+  return (
+    <Toolbar>
+      <ChipGroup>
+        <Chip
+          icon="storefront-outline"
+          trailingIcon="chevron-down"
+          label={getListingLabel(selected)}
+          aria-label={`Switch listing: ${getListingLabel(selected)}`}
+          onPress={() => setIsOpen(true)}
+        />
+      </ChipGroup>
+      {isOpen && (
+        <ActionSheet title="Switch listing" actions={actions} onClose={() => setIsOpen(false)} />
+      )}
+    </Toolbar>
+  );
+};

@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, getShadow, radius, spacing } from '../../styles/theme';
+import { Icon, Row, Text } from '../ui';
+
+const KIND_ICONS = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  error: 'alert-circle',
+};
+
+/** Shown through `useToast`. It sits at the top, where the keyboard cannot cover it. */
+export const Toast = ({ message, kind }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Row role="status" style={[styles.toast, { top: insets.top + spacing.sm }]}>
+      <Icon name={KIND_ICONS[kind]} color="background" />
+      <Text variant="smallStrong" color="background">
+        {message}
+      </Text>
+    </Row>
+  );
+};
+
+const useStyles = createStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+    ...getShadow(colors),
+  },
+}));

@@ -1,0 +1,32 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useOwnListings } from '../hooks/listings';
+import { useStoredState } from '../hooks/useStoredState';
+
+const NO_LISTINGS = [];
+
+const ListingScopeContext = createContext(null);
+
+/** Remembers which of a provider's listings the provider screens show. */
+export const ListingScopeProvider = ({ children }) => {
+  const { value: selectedId, setValue: selectListing } = useStoredState('listingScope', null);
+  const value = useMemo(() => ({ selectedId, selectListing }), [selectedId, selectListing]);
+  return <ListingScopeContext value={value}>{children}</ListingScopeContext>;
+};
+
+/**
+ * `listingId` is undefined while "All listings" is selected. `activeListing` is for screens that
+ * need exactly one: the selected listing, else the first, and undefined if there is none.
+ */
+export const useListingScope = () => {
+  const { selectedId, selectListing } = useContext(ListingScopeContext);
+  const listingsQuery = useOwnListings();
+  const listings = listingsQuery.data?.items ?? NO_LISTINGS;
+  const selectedListing = listings.find(({ id }) => id === selectedId);
+  return {
+    listingsQuery,
+    listings,
+    listingId: selectedListing?.id,
+    activeListing: selectedListing ?? listings[0],
+    selectListing,
+  };
+};

@@ -1,0 +1,43 @@
+import { formatCount } from '@chalklane/common/text';
+import { useMutation } from '@tanstack/react-query';
+import * as accountsApi from '../api/accounts';
+import { useAuth } from '../context/AuthContext';
+import { useConfirm } from '../context/DialogContext';
+import { useOutbox } from '../context/OutboxContext';
+import { clearAccountValues } from '../offline/storedSession';
+
+export const useRequestSignInCode = () =>
+  useMutation({ mutationFn: accountsApi.requestSignInCode });
+
+export const useVerifySignInCode = () =>
+  useMutation({ mutationFn: accountsApi.verifySignInCode, onSuccess: useAuth().startSession });
+
+export const useUpdateProfile = () =>
+  useMutation({ mutationFn: accountsApi.updateProfile, onSuccess: useAuth().updateUser });
+
+/** A mutation that warns about unsent changes, then removes all of the account's data from the device. */
+export const useSignOut = () => {
+  const { user, endSession } = useAuth();
+  const outbox = useOutbox();
+  const confirmAction = useConfirm();
+
+  const confirmDiscard = (unsentCount) =>
+    confirmAction({
+      title: `Sign out and lose ${formatCount(unsentCount, 'unsent change')}?`,
+      message:
+        'Some attendance or fee changes are only on this phone. Connect to the internet first to keep them.',
+      confirmLabel: 'Sign out anyway',
+      isDestructive: true,
+    });
+
+  return useMutation({
+    mutationFn: async () => {
+      const unsentCount = outbox.getEntries().length;
+      if (unsentCount > 0 && !(await confirmDiscard(unsentCount))) return;
+      // Offline, the token is only deleted from the device, and expires on the server.
+      await accountsApi.revokeSession().catch(() => {});
+      await Promise.all([outbox.discardAll(), clearAccountValues(user.id)]);
+      await endSession();
+    },
+  });
+};

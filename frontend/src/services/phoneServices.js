@@ -1,0 +1,13 @@
+import { crashReporter } from './crashReporter';
+import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
+import { tokenStore } from './tokenStore';
+
+/** @type {Services} */
+export const phoneServices = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  crashReporter,
+  DateTimePicker,
+  files,
+  tokenStore,
+};
