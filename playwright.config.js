@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions, PHONE_CONTEXT } from './test/support/browser.js';
+
+export default defineConfig({
+  globalSetup: './test/support/webApp.js',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    ...PHONE_CONTEXT,
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'journeys', testDir: './test/journeys' },
+    { name: 'tour', testDir: './test/tour' },
+  ],
+});
