@@ -1,3 +1,5 @@
+import { idSchema, timestampSchema } from '@chalklane/common/schemas/fields';
+import { z } from 'zod';
 import { ValidationError } from './errors.js';
 
 export const PAGE_SIZE = 20;
@@ -23,4 +25,21 @@ export const buildPage = (rows, getSortKey, pageSize = PAGE_SIZE) => {
     items,
     nextCursor: Buffer.from(JSON.stringify(getSortKey(items.at(-1)))).toString('base64url'),
   };
+};
+
+const timestampKeySchema = z.tuple([timestampSchema, idSchema]);
+
+/**
+ * Pages the knex `query` by the `timestamptz(3)` column `column` of the table or alias `table`, with
+ * that table's `id` as the tie-breaker.
+ */
+export const fetchPageByTimestamp = async (query, { table, column, direction, cursor }) => {
+  const keyColumns = [`${table}.${column}`, `${table}.id`];
+  const key = decodeCursor(cursor, timestampKeySchema);
+  if (key)
+    query.whereRaw(`(??, ??) ${direction === 'asc' ? '>' : '<'} (?, ?)`, [...keyColumns, ...key]);
+  const rows = await query
+    .orderBy(keyColumns.map((name) => ({ column: name, order: direction })))
+    .limit(PAGE_SIZE + 1);
+  return buildPage(rows, (row) => [row[column], row.id]);
 };

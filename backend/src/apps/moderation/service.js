@@ -1,0 +1,1 @@
+export { flagAbusiveText } from './wordFilter.js';
