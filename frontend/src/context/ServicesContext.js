@@ -7,6 +7,7 @@ import { createContext, useContext } from 'react';
  * @property {React.ComponentType<DateTimePickerProps>} DateTimePicker
  * @property {Files} files
  * @property {import('axios').AxiosAdapter} [httpAdapter] replaces the network transport
+ * @property {MapService} map
  * @property {TokenStore} tokenStore
  * @property {React.ComponentType} [WelcomePanel] rendered at the end of the Welcome screen
  */

@@ -1,6 +1,7 @@
 import { crashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
+import { map } from './map';
 import { tokenStore } from './tokenStore';
 
 /** @type {Services} */
@@ -9,5 +10,6 @@ export const phoneServices = {
   crashReporter,
   DateTimePicker,
   files,
+  map,
   tokenStore,
 };

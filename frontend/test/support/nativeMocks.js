@@ -23,6 +23,13 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
 jest.mock('expo-linking', () => ({ createURL: (path) => `chalklane:/${path}` }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'NativeMapView',
+  Circle: 'NativeMapCircle',
+  Marker: 'NativeMapMarker',
+  PROVIDER_GOOGLE: 'google',
+}));
 // FlashList draws rows only after a native layout pass, so FlatList takes its place.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
