@@ -1,0 +1,2 @@
+export { clearMarksOutside, countMarksOutside } from './marks.js';
+export { getAttendancePercents, getAttendanceSummary } from './summary.js';
