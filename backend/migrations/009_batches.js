@@ -20,10 +20,13 @@ export const up = (db) =>
       listing_id uuid not null references listings on delete cascade,
       learner_id uuid references users on delete set null,
       name text not null check (char_length(name) between 1 and 80),
+      -- The number that the provider typed. A learner's own number is read through lead_id.
       phone text,
+      lead_id uuid references leads on delete set null,
       created_at timestamptz(3) not null default now()
     );
-    create index on students (listing_id);
+    create index on students (listing_id, phone);
+    create index on students (lead_id) where lead_id is not null;
     create index on students (learner_id) where learner_id is not null;
 
     create table enrolments (
@@ -42,6 +45,13 @@ export const up = (db) =>
     create index on enrolments (lead_id) where lead_id is not null;
     create unique index enrolments_one_active on enrolments (batch_id, student_id)
       where status = 'active';
+
+    create table student_invites (
+      id uuid primary key,
+      student_id uuid not null unique references students on delete cascade,
+      code_hash text not null unique,
+      expires_at timestamptz(3) not null
+    );
   `);
 
-export const down = (db) => db.raw('drop table enrolments, students, batches');
+export const down = (db) => db.raw('drop table student_invites, enrolments, students, batches');

@@ -1,0 +1,78 @@
+import {
+  enrolmentChangesSchema,
+  enrolmentSchema,
+  newEnrolmentSchema,
+  transferSchema,
+} from '@chalklane/common/schemas/batches';
+import {
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from '@chalklane/common/schemas/fields';
+import { z } from 'zod';
+import { enrolStudent, transferEnrolment, updateEnrolment } from './enrolments.js';
+import { getOwnedEnrolment, listRoster, listRosters } from './rosters.js';
+
+const roles = ['provider'];
+
+/** The parts that every route which starts an enrolment shares. */
+const enrolmentCreation = {
+  method: 'POST',
+  roles,
+  params: idParamsSchema,
+  response: enrolmentSchema,
+  status: 201,
+  respond: (context, { user }, { recordId }) => getOwnedEnrolment(context, user, recordId),
+};
+
+export const enrolmentRoutes = [
+  {
+    method: 'GET',
+    url: '/batches/:id/enrolments',
+    summary: 'A batch’s whole roster by name, with the students who left',
+    roles,
+    params: idParamsSchema,
+    response: createPageSchema(enrolmentSchema),
+    respond: async (context, { user, params }) => ({
+      items: await listRoster(context, user, params.id),
+      nextCursor: null,
+    }),
+  },
+  {
+    method: 'GET',
+    url: '/rosters',
+    summary: 'The rosters of all batches, for offline use',
+    roles,
+    query: pageQuerySchema,
+    response: createPageSchema(
+      z.object({ batchId: idSchema, enrolments: z.array(enrolmentSchema) }),
+    ),
+    respond: (context, { user, query }) => listRosters(context, user, query.cursor),
+  },
+  {
+    ...enrolmentCreation,
+    url: '/batches/:id/enrolments',
+    summary: 'Add a student to a batch',
+    body: newEnrolmentSchema,
+    write: (context, { user, params, body }) => enrolStudent(context, user, params.id, body),
+  },
+  {
+    ...enrolmentCreation,
+    url: '/enrolments/:id/transfer',
+    summary: 'End an enrolment and start one in another batch',
+    body: transferSchema,
+    write: (context, { user, params, body }) => transferEnrolment(context, user, params.id, body),
+  },
+  {
+    method: 'PATCH',
+    url: '/enrolments/:id',
+    summary: 'Change an enrolment’s dates, end it or reopen it',
+    roles,
+    params: idParamsSchema,
+    body: enrolmentChangesSchema,
+    response: enrolmentSchema,
+    write: (context, { user, params, body }) => updateEnrolment(context, user, params.id, body),
+    respond: (context, { user, params }) => getOwnedEnrolment(context, user, params.id),
+  },
+];

@@ -1,0 +1,6 @@
+import { batchRoutes } from './batchRoutes.js';
+import { enrolmentRoutes } from './enrolmentRoutes.js';
+import { inviteRoutes } from './inviteRoutes.js';
+import { studentRoutes } from './studentRoutes.js';
+
+export const routes = [...batchRoutes, ...enrolmentRoutes, ...studentRoutes, ...inviteRoutes];

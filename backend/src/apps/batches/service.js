@@ -1,0 +1,2 @@
+export { getOwnedBatch } from './batches.js';
+export { getOwnedEnrolment, hasEnrolment } from './rosters.js';

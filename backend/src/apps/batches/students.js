@@ -1,0 +1,64 @@
+import { getNameKey, parseStudentSearch } from '@chalklane/common/batches';
+import { normalizePhone } from '@chalklane/common/phone';
+import { idSchema } from '@chalklane/common/schemas/fields';
+import { z } from 'zod';
+import { requireFound, ValidationError } from '../../platform/errors.js';
+import { buildPage, decodeCursor } from '../../platform/pagination.js';
+import { listOwnedListings } from '../listings/service.js';
+import { lockRosters } from './batches.js';
+import * as queries from './studentQueries.js';
+
+const STUDENT_PAGE_SIZE = 50;
+
+const cursorKeySchema = z.tuple([z.string().refine((name) => !name.includes('\0')), idSchema]);
+
+/** Converts the typed `text` of the request field `fieldName` to E.164, or to null if it is empty. */
+export const parsePhoneField = (fieldName, text, country) => {
+  if (!text) return null;
+  const phone = normalizePhone(text, country);
+  if (!phone) throw new ValidationError({ [fieldName]: 'Enter a valid phone number' });
+  return phone;
+};
+
+export const getOwnedStudent = async ({ db }, user, id) =>
+  requireFound(await queries.findOwnedStudent(db, user.id, id));
+
+export const findByName = (students, name) =>
+  students.find((student) => getNameKey(student.name) === getNameKey(name));
+
+export const createStudent = async ({ db, clock }, fields) =>
+  (await queries.insertStudents(db, [{ ...fields, createdAt: clock.now() }]))[0];
+
+/** Only name and phone together match: siblings share a phone, and strangers share a name. */
+export const findOrCreateStudent = async (context, { listingId, name, phone }) => {
+  const candidates = await queries.listStudentsByPhones(context.db, listingId, [phone]);
+  return findByName(candidates, name) ?? createStudent(context, { listingId, name, phone });
+};
+
+export const listStudents = async (context, user, { listingId, q, filter, cursor }) => {
+  const listings = await listOwnedListings(context, user, listingId);
+  const students = await queries.listStudents(context.db, {
+    ...parseStudentSearch(q),
+    listingIds: listings.map(({ id }) => id),
+    filter,
+    after: decodeCursor(cursor, cursorKeySchema),
+    limit: STUDENT_PAGE_SIZE + 1,
+  });
+  return buildPage(students, ({ name, id }) => [name, id], STUDENT_PAGE_SIZE);
+};
+
+export const updateStudent = async (context, user, id, { name, phone }) => {
+  await lockRosters(context, user);
+  const { country } = await getOwnedStudent(context, user, id);
+  await queries.updateStudent(context.db, id, {
+    name,
+    phone: phone === undefined ? undefined : parsePhoneField('phone', phone, country),
+  });
+};
+
+/** Ends the linked account's access to the student, and the provider's use of its shared phone. */
+export const unlinkStudent = async (context, user, id) => {
+  await lockRosters(context, user);
+  await getOwnedStudent(context, user, id);
+  await queries.updateStudent(context.db, id, { learnerId: null, leadId: null });
+};
