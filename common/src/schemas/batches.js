@@ -99,4 +99,5 @@ export const enrolmentSchema = z.object({
   status: enrolmentStatusSchema,
   joinedAt: z.string(),
   leftAt: z.string().nullable(),
+  attendancePercent: z.int().nullable(),
 });

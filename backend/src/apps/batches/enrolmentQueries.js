@@ -49,3 +49,19 @@ export const insertEnrolments = (db, enrolments) =>
   db('enrolments').insert(enrolments).returning('id');
 
 export const updateEnrolment = (db, id, changes) => db('enrolments').where({ id }).update(changes);
+
+/** Waits for the transactions that are adding a mark or a fee to the enrolment, and blocks new ones. */
+export const lockEnrolment = (db, id) => db('enrolments').where({ id }).forUpdate().first('id');
+
+export const hasMarksOrFees = async (db, id) =>
+  Boolean(
+    await queryRow(
+      db,
+      `select enrolment_id from attendance where enrolment_id = :id
+       union all select enrolment_id from fee_records where enrolment_id = :id
+       limit 1`,
+      { id },
+    ),
+  );
+
+export const deleteEnrolment = (db, id) => db('enrolments').where({ id }).delete();

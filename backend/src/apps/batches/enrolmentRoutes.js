@@ -6,13 +6,20 @@ import {
 } from '@chalklane/common/schemas/batches';
 import {
   createPageSchema,
+  dateSchema,
   idParamsSchema,
   idSchema,
   pageQuerySchema,
 } from '@chalklane/common/schemas/fields';
 import { z } from 'zod';
-import { enrolStudent, transferEnrolment, updateEnrolment } from './enrolments.js';
-import { getOwnedEnrolment, listRoster, listRosters } from './rosters.js';
+import {
+  countUncoveredMarks,
+  deleteEnrolment,
+  enrolStudent,
+  transferEnrolment,
+  updateEnrolment,
+} from './enrolments.js';
+import { getRosterEntry, listRoster, listRosters } from './rosters.js';
 
 const roles = ['provider'];
 
@@ -23,7 +30,7 @@ const enrolmentCreation = {
   params: idParamsSchema,
   response: enrolmentSchema,
   status: 201,
-  respond: (context, { user }, { recordId }) => getOwnedEnrolment(context, user, recordId),
+  respond: (context, { user }, { recordId }) => getRosterEntry(context, user, recordId),
 };
 
 export const enrolmentRoutes = [
@@ -73,6 +80,26 @@ export const enrolmentRoutes = [
     body: enrolmentChangesSchema,
     response: enrolmentSchema,
     write: (context, { user, params, body }) => updateEnrolment(context, user, params.id, body),
-    respond: (context, { user, params }) => getOwnedEnrolment(context, user, params.id),
+    respond: (context, { user, params }) => getRosterEntry(context, user, params.id),
+  },
+  {
+    method: 'GET',
+    url: '/enrolments/:id/marks-outside',
+    summary: 'Count an enrolment’s marks before `joinedAt` or after `leftAt`',
+    roles,
+    params: idParamsSchema,
+    query: z.object({ joinedAt: dateSchema, leftAt: dateSchema.optional() }),
+    response: z.object({ markCount: z.int() }),
+    respond: async (context, { user, params, query }) => ({
+      markCount: await countUncoveredMarks(context, user, params.id, query),
+    }),
+  },
+  {
+    method: 'DELETE',
+    url: '/enrolments/:id',
+    summary: 'Remove an enrolment that has no marks and no fees',
+    roles,
+    params: idParamsSchema,
+    write: (context, { user, params }) => deleteEnrolment(context, user, params.id),
   },
 ];

@@ -2,9 +2,11 @@ import { formatDateWithYear, shiftDate } from '@chalklane/common/dates';
 import { getLatestLeavingDate } from '@chalklane/common/batches';
 import { getToday } from '../../platform/clock.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../platform/errors.js';
+import { clearMarksOutside, countMarksOutside } from '../attendance/service.js';
 import { assertFreeSeat, getOwnedBatch, lockRosters } from './batches.js';
 import * as queries from './enrolmentQueries.js';
 import { getOwnedEnrolment } from './rosters.js';
+import { deleteStudentWithoutEnrolments } from './studentQueries.js';
 import { findOrCreateStudent, getOwnedStudent, parsePhoneField } from './students.js';
 
 const listEnrolmentsInBatch = async ({ db }, studentId, batchId) =>
@@ -100,6 +102,28 @@ export const updateEnrolment = async (context, user, id, changes) => {
     assertFreeSeat(await getOwnedBatch(context, user, enrolment.batchId));
   }
   await queries.updateEnrolment(context.db, id, { ...dates, status });
+  if (changes.clearMarks) await clearMarksOutside(context, user, id, dates);
+};
+
+/** Counts the marks that the enrolment would no longer cover with the `{joinedAt, leftAt}` of `dates`. */
+export const countUncoveredMarks = async (context, user, id, dates) => {
+  await getOwnedEnrolment(context, user, id);
+  return countMarksOutside(context, id, dates);
+};
+
+/** Deletes an enrolment that was made by mistake, and its student if it was the only one. */
+export const deleteEnrolment = async (context, user, id) => {
+  await lockRosters(context, user);
+  const { studentId, studentName } = await getOwnedEnrolment(context, user, id);
+  await queries.lockEnrolment(context.db, id);
+  if (await queries.hasMarksOrFees(context.db, id)) {
+    throw new ConflictError(
+      'enrolment_has_records',
+      `${studentName} has attendance or fees in this batch. Use “Mark as left” to keep them.`,
+    );
+  }
+  await queries.deleteEnrolment(context.db, id);
+  await deleteStudentWithoutEnrolments(context.db, studentId);
 };
 
 /** Ends the enrolment `id` on the day before `joinedAt`, and returns the id of the new one. */

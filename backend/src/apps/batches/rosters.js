@@ -1,6 +1,7 @@
 import { idSchema } from '@chalklane/common/schemas/fields';
 import { requireFound } from '../../platform/errors.js';
 import { buildPage, decodeCursor } from '../../platform/pagination.js';
+import { getAttendancePercents } from '../attendance/service.js';
 import { getOwnedBatch, listBatches } from './batches.js';
 import * as queries from './enrolmentQueries.js';
 
@@ -17,9 +18,23 @@ export const getOwnedEnrolment = async ({ db }, user, id) =>
 export const hasEnrolment = ({ db }, learnerId, listingId) =>
   queries.hasEnrolment(db, learnerId, listingId);
 
+export const addAttendancePercents = async (context, enrolments) => {
+  const percents = await getAttendancePercents(
+    context,
+    enrolments.map(({ id }) => id),
+  );
+  return enrolments.map((enrolment) => ({
+    ...enrolment,
+    attendancePercent: percents.get(enrolment.id),
+  }));
+};
+
+export const getRosterEntry = async (context, user, id) =>
+  (await addAttendancePercents(context, [await getOwnedEnrolment(context, user, id)]))[0];
+
 export const listRoster = async (context, user, batchId) => {
   await getOwnedBatch(context, user, batchId);
-  return queries.listBatchEnrolments(context.db, [batchId]);
+  return addAttendancePercents(context, await queries.listBatchEnrolments(context.db, [batchId]));
 };
 
 const countBatchesInPage = (batches) => {
@@ -41,7 +56,7 @@ export const listRosters = async (context, user, cursor) => {
   const { items, nextCursor } = buildPage(batches, ({ id }) => id, countBatchesInPage(batches));
   const rosters = new Map(items.map(({ id }) => [id, { batchId: id, enrolments: [] }]));
   const enrolments = await queries.listBatchEnrolments(context.db, [...rosters.keys()]);
-  for (const enrolment of enrolments) {
+  for (const enrolment of await addAttendancePercents(context, enrolments)) {
     rosters.get(enrolment.batchId).enrolments.push(enrolment);
   }
   return { items: [...rosters.values()], nextCursor };

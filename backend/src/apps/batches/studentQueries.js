@@ -70,3 +70,9 @@ export const updateStudent = (db, id, changes) =>
   db('students')
     .where({ id })
     .update({ id, ...changes });
+
+export const deleteStudentWithoutEnrolments = (db, id) =>
+  db('students')
+    .where({ id })
+    .whereNotExists(db('enrolments').where({ studentId: id }))
+    .delete();
