@@ -1,0 +1,95 @@
+import { getListingTypeLabel } from '@chalklane/common/catalogue';
+import { formatDistance } from '@chalklane/common/geo';
+import { summarizeListing } from '@chalklane/common/listings/format';
+import { formatMoney } from '@chalklane/common/money';
+import { formatRating } from '@chalklane/common/reviews';
+import { formatCount, joinCaption } from '@chalklane/common/text';
+import { createStyles, spacing } from '../../../styles/theme';
+import { Badge, Card, Column, Icon, Row, Text } from '../../ui';
+import { VerifiedBadge } from '../../verification/VerifiedBadge';
+import { IconLine } from './IconLine';
+
+const describeRating = ({ ratingAvg, ratingCount }) =>
+  ratingCount > 0
+    ? { icon: 'star', value: formatRating(ratingAvg), label: formatCount(ratingCount, 'review') }
+    : { value: 'New', label: 'no reviews' };
+
+const describeExperience = ({ experienceYears }) =>
+  experienceYears > 0 && { value: formatCount(experienceYears, 'year'), label: 'experience' };
+
+/** Reads the plans, since an unsaved draft has no `feeFrom`. */
+const describeLowestFee = ({ feePlans, currency }) => {
+  const [plan] = [...feePlans].sort((first, second) => first.amount - second.amount);
+  if (!plan) return null;
+  return {
+    color: 'success',
+    prefix: feePlans.length > 1 && 'from ',
+    value: plan.amount === 0 ? 'Free' : formatMoney(plan.amount, currency),
+    label: `per ${plan.period}`,
+  };
+};
+
+const KeyFigures = ({ listing }) => {
+  const styles = useStyles();
+  const figures = [describeRating, describeExperience, describeLowestFee]
+    .map((describeFigure) => describeFigure(listing))
+    .filter(Boolean);
+  return (
+    <Card isPadded={false} style={styles.figures}>
+      {figures.map(({ icon, color, prefix, value, label }, index) => (
+        <Column key={label} align="center" style={[styles.figure, index > 0 && styles.divided]}>
+          <Row gap="xs">
+            {icon && <Icon name={icon} size={16} color="accent" />}
+            <Text variant="bodyStrong" color={color} align="center">
+              {prefix && (
+                <Text variant="caption" color="muted">
+                  {prefix}
+                </Text>
+              )}
+              {value}
+            </Text>
+          </Row>
+          <Text variant="caption" color="muted" align="center">
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Card>
+  );
+};
+
+export const Overview = ({ listing, distanceKm, replyTimeLabel }) => {
+  const styles = useStyles();
+  const placeText = joinCaption([
+    listing.locality && `${getListingTypeLabel(listing.type)} in ${listing.locality}`,
+    distanceKm !== undefined && `${formatDistance(distanceKm, listing.locationApproximate)} away`,
+  ]);
+  return (
+    <Column gap="md">
+      <Column gap="xs">
+        <Text role="heading" aria-level={2} variant="title">
+          {listing.name || 'Untitled listing'}
+        </Text>
+        <Text>{summarizeListing(listing)}</Text>
+        {placeText !== '' && <IconLine icon="location-outline" color="muted" text={placeText} />}
+        {replyTimeLabel && (
+          <IconLine icon="chatbubble-ellipses-outline" color="muted" text={replyTimeLabel} />
+        )}
+      </Column>
+      {(listing.verified || listing.freeDemo) && (
+        <Row wrap style={listing.verified && styles.badgesWithTouchTarget}>
+          {listing.verified && <VerifiedBadge listingId={listing.id} />}
+          {listing.freeDemo && <Badge icon="gift-outline" label="Free demo" />}
+        </Row>
+      )}
+      <KeyFigures listing={listing} />
+    </Column>
+  );
+};
+
+const useStyles = createStyles((colors) => ({
+  badgesWithTouchTarget: { marginTop: -spacing.md, marginBottom: -spacing.xs, rowGap: 0 },
+  figures: { flexDirection: 'row', paddingVertical: spacing.md },
+  figure: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+}));
