@@ -1,4 +1,5 @@
 import { loadJobs } from './domains.js';
+import { closeContext } from './platform/context.js';
 import { startWorker } from './platform/jobs.js';
 
 /**
@@ -11,7 +12,7 @@ export const startBackend = async (context, server) => {
   return async () => {
     await server.close();
     await worker.stop();
-    await context.db.destroy();
+    await closeContext(context);
   };
 };
 

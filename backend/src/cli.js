@@ -1,7 +1,7 @@
 /** The operator's commands: `npm run manage -- <command> [arguments]`. */
 import { importDomainModules } from './domains.js';
 import { loadSettings } from './environment.js';
-import { createContext } from './platform/context.js';
+import { closeContext, createContext } from './platform/context.js';
 import { ApiError } from './platform/errors.js';
 import { setUpDatabase } from './setup.js';
 
@@ -35,5 +35,5 @@ try {
   console.error(error.message);
   process.exitCode = 1;
 } finally {
-  await context.db.destroy();
+  await closeContext(context);
 }

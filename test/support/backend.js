@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { loadJobs } from '@chalklane/backend/domains';
-import { createContext } from '@chalklane/backend/platform/context';
+import { closeContext, createContext } from '@chalklane/backend/platform/context';
 import { runDueJobs, startWorker } from '@chalklane/backend/platform/jobs';
 import { migrateDatabase } from '@chalklane/backend/platform/migrations';
 import { startMailServer } from '../../dev/backend/mailServer.js';
@@ -74,7 +74,7 @@ export const startTestBackend = async ({ variables, services, hasWorker = false 
     async stop() {
       await server.close();
       await worker?.stop();
-      await context.db.destroy();
+      await closeContext(context);
       await mailServer.stop();
       await dropDatabase(databaseUrl);
       await rm(environment.UPLOADS_DIRECTORY, { recursive: true });

@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { createContext } from '@chalklane/backend/platform/context';
+import { closeContext, createContext } from '@chalklane/backend/platform/context';
 import { migrateJobQueue } from '@chalklane/backend/platform/jobs';
 import {
   createDatabaseIfMissing,
@@ -48,7 +48,7 @@ const fillTemplate = async (databaseUrl) => {
   try {
     await migrateJobQueue(context);
   } finally {
-    await context.db.destroy();
+    await closeContext(context);
   }
 };
 

@@ -3,11 +3,13 @@ import { systemClock } from './clock.js';
 import { createDatabase } from './database.js';
 import { createDiskFileStore } from './files.js';
 import { createSmtpMailer } from './mail.js';
+import { createPreparedReader } from './preparedReader.js';
 
 /**
  * @typedef {object} Context The services that every route, service function and job receives.
  * @property {object} settings see `settings.js`
  * @property {import('knex').Knex} db the pool, or the current transaction
+ * @property {PreparedReader} preparedReader
  * @property {Clock} clock
  * @property {Mailer} mailer
  * @property {FileStore} files
@@ -31,6 +33,7 @@ const serializers = {
 export const createContext = (settings, overrides = {}) => ({
   settings,
   db: createDatabase(settings),
+  preparedReader: createPreparedReader(settings),
   clock: systemClock,
   mailer: createSmtpMailer(settings),
   files: createDiskFileStore(settings.uploadsDirectory),
@@ -38,6 +41,10 @@ export const createContext = (settings, overrides = {}) => ({
   logger: pino({ level: settings.logLevel, serializers }),
   ...overrides,
 });
+
+/** Closes the database connections of `context`. */
+export const closeContext = (context) =>
+  Promise.all([context.db.destroy(), context.preparedReader.close()]);
 
 /** Calls `callback` with a Context whose `db` is a transaction, and commits unless it throws. */
 export const runInTransaction = (context, callback) =>

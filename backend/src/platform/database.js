@@ -37,16 +37,18 @@ const camelizeResult = (result) => {
   return camelizeRows([result])[0];
 };
 
+export const getConnectionOptions = ({ databaseUrl }) => ({
+  connectionString: databaseUrl,
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  types,
+});
+
 /** Creates a knex instance that maps camelCase identifiers to snake_case columns and back. */
 export const createDatabase = ({ databaseUrl, databasePoolSize = 10 }) =>
   knex({
     client: 'pg',
-    connection: {
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: 5000,
-      keepAlive: true,
-      types,
-    },
+    connection: getConnectionOptions({ databaseUrl }),
     pool: { min: 0, max: databasePoolSize },
     acquireConnectionTimeout: 10_000,
     // Keeps bound values, which are users' data, out of error messages and logs.

@@ -8,7 +8,7 @@ import {
 
 // Socket errors, and PostgreSQL's classes 08 (connection), 53 (resources) and 57P (shutdown).
 const CONNECTION_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57P)/;
-const CONNECTION_ERROR_MESSAGE = /Connection terminated|not queryable|timeout expired/;
+const CONNECTION_ERROR_MESSAGE = /Connection terminated|not queryable|timeout (expired|exceeded)/;
 
 const isConnectionError = (error) =>
   error.name === 'KnexTimeoutError' ||
