@@ -1,0 +1,32 @@
+import { createBindings } from '../../platform/preparedReader.js';
+import { bindCellRuns, compileCriteria, selectFromCells } from './matchSql.js';
+
+const MAX_IDS_PER_POINT = 10;
+
+/**
+ * Groups the matches inside `area` by tiles of `tileHeight` × `tileWidth` degrees. Longitudes are
+ * measured eastwards from `area.west`, so they exceed 180 past the antimeridian. `listingIds` and
+ * `planAmounts` are empty unless all matches of the tile share one point.
+ */
+export const listTiles = (context, criteria, { area, scanBox, tileHeight, tileWidth }) => {
+  const { bind, values } = createBindings();
+  const { scans, planAmount } = compileCriteria(bind, criteria);
+  const west = bind(area.west, 'float8');
+  const columns = `listing_id, ${planAmount} as plan_amount,
+    degrees(asin(z)) as lat, degrees(atan2(y, x)) as signed_lng`;
+  const isOnePoint = 'min(lat) = max(lat) and min(lng) = max(lng)';
+  const collectAtOnePoint = (column) =>
+    `case when ${isOnePoint} then (array_agg(${column}))[:${MAX_IDS_PER_POINT}] else '{}' end`;
+  return context.preparedReader.queryRows(
+    `select count(*), avg(lat) as lat, avg(lng) as lng,
+       min(lat) as south, max(lat) as north, min(lng) as west, max(lng) as east,
+       ${collectAtOnePoint('listing_id')} as "listingIds",
+       ${collectAtOnePoint('plan_amount::float8')} as "planAmounts"
+     from (${selectFromCells(scans, columns, bindCellRuns(bind, scanBox))}) as match,
+       lateral (select signed_lng + case when signed_lng < ${west} then 360 else 0 end) as point (lng)
+     where lat between ${bind(area.south, 'float8')} and ${bind(area.north, 'float8')}
+       and lng <= ${bind(area.east, 'float8')}
+     group by floor(lat / ${bind(tileHeight, 'float8')}), floor(lng / ${bind(tileWidth, 'float8')})`,
+    values,
+  );
+};
