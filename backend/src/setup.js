@@ -1,3 +1,4 @@
+import { ensurePlacesLoaded } from './apps/places/service.js';
 import { ensureSearchIndex } from './apps/search/service.js';
 import { migrateDatabase } from './platform/migrations.js';
 
@@ -6,4 +7,5 @@ export const setUpDatabase = async (context, reportProgress) => {
   reportProgress('Checking migrations');
   await migrateDatabase(context);
   await ensureSearchIndex(context, reportProgress);
+  await ensurePlacesLoaded(context, reportProgress);
 };

@@ -3,8 +3,10 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { ensurePlacesLoaded } from '@chalklane/backend/apps/places/service';
 import { closeContext, createContext } from '@chalklane/backend/platform/context';
 import { migrateJobQueue } from '@chalklane/backend/platform/jobs';
+import { MIGRATIONS_DIRECTORY } from '@chalklane/backend/platform/migrations';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -17,7 +19,12 @@ import { createDevSettings } from '../../dev/backend/settings.js';
 const BACKEND_DIRECTORY = fileURLToPath(new URL('../../backend', import.meta.url));
 
 /** The template is rebuilt when one of these files or directories changes. */
-const TEMPLATE_SOURCES = ['migrations/001_places.js', 'src/apps/places/loader'];
+const TEMPLATE_SOURCES = [
+  'migrations/001_places.js',
+  'src/apps/places/geometry.js',
+  'src/apps/places/placeKeys.js',
+  'src/apps/places/loader',
+];
 
 const listFiles = (source) => {
   if (!existsSync(source)) return [];
@@ -47,6 +54,8 @@ const fillTemplate = async (databaseUrl) => {
   );
   try {
     await migrateJobQueue(context);
+    await context.db.migrate.up({ directory: MIGRATIONS_DIRECTORY, name: '001_places.js' });
+    await ensurePlacesLoaded(context, () => {});
   } finally {
     await closeContext(context);
   }
