@@ -3,6 +3,7 @@ export { DateField, TimeField } from './DateTimeField';
 export { Field } from './Field';
 export { FormScreen } from './FormScreen';
 export { FormSheet } from './FormSheet';
+export { PhoneField } from './PhoneField';
 export { PickerButton } from './PickerButton';
 export { ScheduleFields } from './ScheduleFields';
 export { SelectField } from './SelectField';
