@@ -34,9 +34,12 @@ export const up = (db) =>
       country text not null default 'IN',
       time_zone text not null default 'Asia/Kolkata',
       currency text not null default 'INR',
+      -- The fields that the provider has set, which presets leave alone.
+      explicit_fields text[] not null default '{}',
       fee_from bigint,
       fee_period text,
       published boolean not null default false,
+      first_published_at timestamptz,
       taken_down_at timestamptz,
       verification text not null default 'none'
         check (verification in ('none', 'pending', 'verified', 'rejected')),
@@ -53,6 +56,7 @@ export const up = (db) =>
     create table timings (
       id uuid primary key default gen_random_uuid(),
       listing_id uuid not null references listings on delete cascade,
+      position integer not null default 0,
       day_of_week integer not null check (day_of_week between 0 and 6),
       start clock_time not null,
       "end" clock_time not null,

@@ -1,30 +1,32 @@
 export const KORAMANGALA = { lat: 12.9352, lng: 77.6245 };
 
+const DEFAULT_SUBCATEGORIES = {
+  tuition: 'mathematics',
+  hobby: 'guitar',
+  fitness: 'yoga',
+  language: 'french',
+  preschool: 'nursery',
+};
+
+/** Builds a body for `POST /listings` that can be published. An undefined field is left out. */
+export const buildListingFields = ({ category = 'tuition', ...fields } = {}) => ({
+  name: 'Bright Minds Tuition',
+  category,
+  subcategories: fields.offerings ? undefined : [DEFAULT_SUBCATEGORIES[category]],
+  modes: ['at_center'],
+  address: '5th Block, Koramangala, Bengaluru 560095',
+  addressPrivate: false,
+  ...KORAMANGALA,
+  timings: [{ dayOfWeek: 1, start: '16:00', end: '18:00' }],
+  feePlans: [{ title: 'Monthly', amount: 250000, period: 'month' }],
+  ...fields,
+});
+
+export const createDraftListing = (provider, fields) =>
+  provider.post('/listings', buildListingFields(fields));
+
 /** Creates a published tuition listing of `provider`. `fields` uses the names of `POST /listings`. */
-export const createPublishedListing = async (backend, provider, fields = {}) => {
-  const [listing] = await backend
-    .db('listings')
-    .insert({
-      ownerId: provider.user.id,
-      name: 'Bright Minds Tuition',
-      category: 'tuition',
-      subcategories: ['mathematics'],
-      modes: ['at_center'],
-      address: '5th Block, Koramangala, Bengaluru 560095',
-      locality: 'Koramangala, Bengaluru',
-      addressPrivate: false,
-      ...KORAMANGALA,
-      feeFrom: 250000,
-      feePeriod: 'month',
-      published: true,
-      ...fields,
-    })
-    .returning('*');
-  await backend
-    .db('timings')
-    .insert({ listingId: listing.id, dayOfWeek: 1, start: '16:00', end: '18:00' });
-  await backend
-    .db('feePlans')
-    .insert({ listingId: listing.id, title: 'Monthly', amount: 250000, period: 'month' });
-  return listing;
+export const createPublishedListing = async (_backend, provider, fields) => {
+  const { id } = await createDraftListing(provider, fields);
+  return provider.post(`/listings/${id}/publish`);
 };
