@@ -4,7 +4,6 @@ import { listingChangesSchema } from '@chalklane/common/schemas/listings';
 import { ConflictError, requireFound } from '../../platform/errors.js';
 import { flagAbusiveText } from '../moderation/service.js';
 import { getOwnedUploads } from '../uploads/service.js';
-import { handleListingEdit } from '../verification/service.js';
 import { resolveChanges } from './changes.js';
 import * as queries from './queries.js';
 import { updateAndIndex } from './records.js';
@@ -36,7 +35,8 @@ const moderateTexts = (context, listing) =>
 
 export const updateListing = async (context, user, id, changes) => {
   const before = await lockOwnedListing(context, user, id);
-  if (changes.photos) await getOwnedUploads(context, user, changes.photos, 'photo');
+  const addedPhotoIds = changes.photos?.filter((photoId) => !before.photoIds.includes(photoId));
+  if (addedPhotoIds) await getOwnedUploads(context, user, addedPhotoIds, 'photo');
   const { columns, children } = await resolveChanges(context, before, changes);
   const after = {
     ...before,
@@ -48,7 +48,6 @@ export const updateListing = async (context, user, id, changes) => {
 
   await queries.replaceChildren(context.db, id, children);
   await updateAndIndex(context, { id }, columns);
-  await handleListingEdit(context, before, after);
   if (after.published) await moderateTexts(context, after);
 };
 
