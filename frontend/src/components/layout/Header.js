@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { Column, IconButton, Row, Text } from '../ui';
 
-export const Header = ({ title, subtitle, actions, isTabRoot, onBack }) => {
+/** `titleControl` takes the place of `title` and `subtitle`. */
+export const Header = ({ title, subtitle, titleControl, actions, isTabRoot, onBack }) => {
   const navigation = useNavigation();
   const hasBackButton = Boolean(onBack) || (!isTabRoot && navigation.canGoBack());
   return (
@@ -16,15 +17,17 @@ export const Header = ({ title, subtitle, actions, isTabRoot, onBack }) => {
         />
       )}
       <Column fill>
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={isTabRoot ? 'title' : 'subheading'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </Text>
+        {titleControl ?? (
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={isTabRoot ? 'title' : 'subheading'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        )}
         {Boolean(subtitle) && (
           <Text variant="caption" color="muted" numberOfLines={1}>
             {subtitle}

@@ -10,7 +10,7 @@ import { Header } from './Header';
 /**
  * The frame of every screen: header, connection bar, content and a fixed `footer` for the main
  * action, clear of the system bars and the keyboard. Its content is a ScrollBody or a List.
- * `headerProps` are `title`, `subtitle`, `actions` and `onBack`.
+ * `headerProps` are `title`, `subtitle`, `titleControl`, `actions` and `onBack`.
  */
 export const Screen = ({ footer, children, ...headerProps }) => {
   const styles = useStyles();
