@@ -1,12 +1,5 @@
 export const MARKS = ['present', 'absent', 'late'];
 
-export const MARK_LABELS = { present: 'Present', absent: 'Absent', late: 'Late' };
-
-export const MARK_LETTERS = { present: 'P', absent: 'A', late: 'L' };
-
-/** Keys of the palette. */
-export const MARK_TONES = { present: 'success', absent: 'danger', late: 'warning' };
-
 export const DEFAULT_THRESHOLD_PERCENT = 75;
 
 /** A student with fewer marks is never listed as under the threshold. */
@@ -23,6 +16,9 @@ export const MISSED_REGISTER_DAYS = 14;
  */
 export const getAttendancePercent = ({ attendedCount, markedCount }) =>
   markedCount ? Math.floor((200 * attendedCount + markedCount) / (2 * markedCount)) : null;
+
+/** "75%", or a dash for null. */
+export const formatPercent = (percent) => (percent === null ? '–' : `${percent}%`);
 
 export const isUnderThreshold = (totals, thresholdPercent) =>
   totals.markedCount >= MIN_MARKS_FOR_THRESHOLD && getAttendancePercent(totals) < thresholdPercent;

@@ -1,7 +1,7 @@
 /** When a batch meets. A `schedule` has the batch's `days`, `start`, `end` and `calendarEntries`. */
 import { formatDate, getDayOfWeek, shiftDate } from '../dates.js';
 
-const NEXT_CLASS_SEARCH_DAYS = 400;
+export const NEXT_CLASS_SEARCH_DAYS = 400;
 
 /** Returns the entry of `kind` that covers `date`. A leave must also be that of `studentId`. */
 export const findCalendarEntry = ({ calendarEntries }, kind, date, studentId = null) =>

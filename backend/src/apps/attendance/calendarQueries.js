@@ -39,5 +39,15 @@ export const findOverlappingEntry = (db, { kind, listingId, batchId, studentId, 
 export const insertEntry = async (db, entry) =>
   (await db('calendarEntries').insert(entry).returning('id'))[0].id;
 
-/** @returns {Promise<number>} 0 if the entry was already deleted */
 export const deleteEntry = (db, id) => db('calendarEntries').where({ id }).delete();
+
+/** Lists one enrolment for each account whose child is in the batch on `date`. */
+export const listLinkedEnrolments = (db, batchId, date) =>
+  queryRows(
+    db,
+    `select distinct on (s.learner_id) s.learner_id, e.id as enrolment_id
+     from enrolments e join students s on s.id = e.student_id
+     where e.batch_id = :batchId and s.learner_id is not null
+       and :date between e.joined_at and coalesce(e.left_at, 'infinity')`,
+    { batchId, date },
+  );

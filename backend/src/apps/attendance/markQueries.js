@@ -78,3 +78,28 @@ export const listMarkChanges = (db, batchId, date, limit) =>
      order by c.id desc limit :limit`,
     { batchId, date, limit },
   );
+
+/**
+ * Lists enrolments with their totals, and their `marks` and `notes` from `from` to `to` by date:
+ * `enrolmentId` alone if it is given, else those of `batchIds` that had not ended by `from`.
+ */
+export const listEnrolmentMarks = (db, batchIds, { from, to }, enrolmentId = null) =>
+  queryRows(
+    db,
+    `select e.batch_id, e.id as enrolment_id, e.student_id, s.name as student_name,
+       e.joined_at, e.left_at, coalesce(m.marks, '{}') as marks, coalesce(m.notes, '{}') as notes,
+       coalesce(t.marked_count, 0) as marked_count, coalesce(t.attended_count, 0) as attended_count,
+       coalesce(t.absence_streak, 0) as absence_streak
+     from enrolments e
+     join students s on s.id = e.student_id
+     left join enrolment_attendance_totals t on t.enrolment_id = e.id
+     cross join lateral (
+       select json_object_agg(date, mark) as marks,
+         json_object_agg(date, note) filter (where note <> '') as notes
+       from attendance where enrolment_id = e.id and date between :from and :to
+     ) m
+     where e.batch_id = any(:batchIds) and coalesce(e.id = :enrolmentId,
+       e.left_at is null or e.left_at >= :from or m.marks is not null)
+     order by lower(s.name), e.joined_at, e.id`,
+    { batchIds, from, to, enrolmentId },
+  );

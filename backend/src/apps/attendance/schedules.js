@@ -1,8 +1,14 @@
-import { getDateAtOffset } from '@chalklane/common/dates';
+import { getDateAtOffset, shiftDate } from '@chalklane/common/dates';
 import { getUtcOffsetMinutes } from '../../platform/clock.js';
 import { requireFound } from '../../platform/errors.js';
 import { listBatchEntries } from './calendarQueries.js';
 import * as queries from './scheduleQueries.js';
+
+/** Returns the range that holds the current date of every time zone. */
+export const getTodayRange = ({ clock }) => {
+  const utcToday = getDateAtOffset(0, clock.now());
+  return { from: shiftDate(utcToday, -1), to: shiftDate(utcToday, 1) };
+};
 
 /** Adds the listing's `utcOffsetMinutes`, and `today` and `createdOn` in its zone, to batch rows. */
 export const addLocalDates = (context, batches) => {

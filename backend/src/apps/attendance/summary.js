@@ -1,8 +1,8 @@
 import { getAttendancePercent } from '@chalklane/common/attendance/marks';
 import { getDayPlan } from '@chalklane/common/attendance/schedule';
-import { getDateAtOffset, getMonth, shiftDate } from '@chalklane/common/dates';
+import { getMonth } from '@chalklane/common/dates';
 import { getToday } from '../../platform/clock.js';
-import { addCalendarEntries, listActiveSchedules } from './schedules.js';
+import { addCalendarEntries, getTodayRange, listActiveSchedules } from './schedules.js';
 import * as queries from './totalQueries.js';
 
 /** @returns {Promise<Map<string, number | null>>} each enrolment's percentage, null without marks */
@@ -15,16 +15,8 @@ export const getAttendancePercents = async ({ db }, enrolmentIds) => {
 };
 
 const listTodaySessions = async (context, listings) => {
-  // Every zone's date is within a day of UTC's.
-  const utcToday = getDateAtOffset(0, context.clock.now());
-  const schedules = await addCalendarEntries(
-    context,
-    await listActiveSchedules(context, listings),
-    {
-      from: shiftDate(utcToday, -1),
-      to: shiftDate(utcToday, 1),
-    },
-  );
+  const batches = await listActiveSchedules(context, listings);
+  const schedules = await addCalendarEntries(context, batches, getTodayRange(context));
   const dayCounts = await queries.listDayCounts(
     context.db,
     schedules.map(({ batchId }) => batchId),

@@ -34,3 +34,84 @@ export const sumTotalsSince = (db, listingIds, fromDates) =>
      ) t`,
     { listingIds, fromDates },
   );
+
+/** For each of `batchIds`: the `dates` from `from` to `to` with an expected student and no mark. */
+export const listUnmarkedDates = (db, batchIds, { from, to }) =>
+  queryRows(
+    db,
+    `select b.id as batch_id, array(
+       select cast(d.date as text)
+       from (
+         select cast(:from as date) + generate_series(0, cast(:to as date) - cast(:from as date))
+         except
+         select date from daily_attendance_totals
+         where batch_id = b.id and date >= :from and marked_count > 0
+       ) d(date)
+       where exists (
+         select from enrolments e
+         where e.batch_id = b.id and d.date between e.joined_at and coalesce(e.left_at, 'infinity')
+           and not exists (select from calendar_entries c
+             where c.student_id = e.student_id and d.date between c."from" and c."to")
+         offset 0
+       )
+     ) as dates
+     from unnest(cast(:batchIds as uuid[])) as b(id)`,
+    { batchIds, from, to },
+  );
+
+/**
+ * Lists the first `limit` active enrolments of `batchIds` whose totals `t` meet the SQL `condition`,
+ * each with the `total` number of matches.
+ */
+const listFlaggedEnrolments = (db, { condition, order }, bindings) =>
+  queryRows(
+    db,
+    `select t.*, s.name as student_name
+     from (
+       select t.*, e.batch_id, e.student_id, count(*) over () as total
+       from enrolments e join enrolment_attendance_totals t on t.enrolment_id = e.id
+       where e.batch_id = any(:batchIds) and e.status = 'active' and ${condition}
+       order by ${order}, e.id limit :limit
+     ) t
+     join students s on s.id = t.student_id
+     order by ${order}, s.name`,
+    bindings,
+  );
+
+/** The condition is `getAttendancePercent(totals) < thresholdPercent`, without the division. */
+export const listEnrolmentsUnderThreshold = (db, { batchIds, thresholdPercent, minMarks, limit }) =>
+  listFlaggedEnrolments(
+    db,
+    {
+      condition: `t.marked_count >= :minMarks
+        and 200 * t.attended_count + t.marked_count < 2 * t.marked_count * :thresholdPercent`,
+      order: 'cast(t.attended_count as float) / t.marked_count',
+    },
+    { batchIds, thresholdPercent, minMarks, limit },
+  );
+
+export const listAbsenceStreaks = (db, { batchIds, minStreak, limit }) =>
+  listFlaggedEnrolments(
+    db,
+    { condition: 't.absence_streak >= :minStreak', order: 't.absence_streak desc' },
+    { batchIds, minStreak, limit },
+  );
+
+export const listMonthlyTotals = (db, batchIds, from) =>
+  queryRows(
+    db,
+    `select b.id as batch_id, to_char(t.month, 'YYYY-MM') as month, t.marked_count, t.attended_count
+     from unnest(cast(:batchIds as uuid[])) as b(id)
+     cross join lateral (
+       select date_trunc('month', cast(date as timestamp)) as month,
+         sum(marked_count) as marked_count, sum(attended_count) as attended_count
+       from daily_attendance_totals where batch_id = b.id and date >= :from group by 1
+     ) t`,
+    { batchIds, from },
+  );
+
+export const findThreshold = async (db, userId) =>
+  (await db('attendanceSettings').where({ userId }).first())?.thresholdPercent;
+
+export const upsertThreshold = (db, userId, thresholdPercent) =>
+  db('attendanceSettings').insert({ userId, thresholdPercent }).onConflict('userId').merge();

@@ -1,0 +1,3 @@
+import { sendAbsenceAlerts } from './service.js';
+
+export const jobs = [{ name: 'sendAbsenceAlerts', run: sendAbsenceAlerts }];

@@ -1,0 +1,22 @@
+import * as queries from './personalDataQueries.js';
+
+/** A provider gets their registers and calendar; a learner, their children's marks without notes. */
+export const exportPersonalData = async ({ db }, user) => {
+  if (user.role !== 'provider') return { attendance: await queries.listLearnerMarks(db, user.id) };
+  return {
+    attendance: await queries.listProviderMarks(db, user.id),
+    attendanceChanges: await queries.listProviderChanges(db, user.id),
+    calendarEntries: await queries.listProviderEntries(db, user.id),
+  };
+};
+
+/** Marks go with the provider's batches. A learner's deletion leaves them with the provider. */
+export const countPersonalData = async ({ db }, user) =>
+  user.role === 'provider'
+    ? [{ count: await queries.countProviderMarks(db, user.id), singular: 'attendance mark' }]
+    : [];
+
+/** Holidays belong to the listing, whose row outlasts the account, so no foreign key removes them. */
+export const deletePersonalData = async ({ db }, user) => {
+  await queries.deleteProviderEntries(db, user.id);
+};
