@@ -23,8 +23,8 @@ export const OutboxProvider = ({ children }) => {
         generateId: randomUUID,
         sendEntry: sendOutboxEntry,
         checkHealth,
-        onReply: (entry, reply) =>
-          replyHandlers[entry.kind](queryClient, entry, reply).catch(crashReporter.recordError),
+        onReply: (entry, reply) => replyHandlers[entry.kind](queryClient, entry, reply),
+        onError: crashReporter.recordError,
       }),
     [userId, queryClient, crashReporter],
   );

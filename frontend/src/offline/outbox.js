@@ -18,6 +18,9 @@ const getKeyPrefix = (userId) => `outbox:v1:${userId}:`;
 
 const isRetryable = ({ status }) => !status || [401, 408, 429].includes(status) || status >= 500;
 
+/** The API answers with JSON or an empty body. A proxy or a Wi-Fi login page may send 200 with HTML. */
+const isForeignReply = (reply) => typeof reply === 'string' && reply !== '';
+
 /** Returns the first entry that neither failed nor shares a scope with a blocked earlier entry. */
 const findSendableEntry = (entries) => {
   const blockedScopes = new Set();
@@ -39,6 +42,7 @@ export class Outbox {
   #retryTimer;
   #flushPromise = null;
   #storagePromise = Promise.resolve();
+  #isLoaded = false;
   #isRunning = false;
 
   /**
@@ -49,7 +53,8 @@ export class Outbox {
    * @param {(entry: OutboxEntry) => Promise<unknown>} options.sendEntry rejects with an ApiError
    * @param {() => Promise<unknown>} options.checkHealth rejects if the server is unhealthy
    * @param {(entry: OutboxEntry, reply: unknown) => Promise<void>} options.onReply runs before the
-   *   entry is removed, and must not reject
+   *   entry is removed
+   * @param {(error: Error) => void} options.onError receives the faults that the queue continues past
    */
   constructor(options) {
     this.#options = options;
@@ -65,18 +70,7 @@ export class Outbox {
   /** Loads the stored entries and starts sending them. */
   async start() {
     this.#isRunning = true;
-    await this.#runExclusive(async () => {
-      const { storage, userId } = this.#options;
-      const keys = (await storage.getAllKeys()).filter((key) =>
-        key.startsWith(getKeyPrefix(userId)),
-      );
-      const rows = await Promise.all(keys.map((key) => storage.getItem(key)));
-      const entries = rows
-        .map((row) => JSON.parse(row))
-        .sort((first, second) => first.sequence - second.sequence);
-      this.#lastSequence = entries.at(-1)?.sequence ?? 0;
-      this.#setEntries(entries);
-    });
+    await this.#runExclusive(() => this.#loadEntries());
     this.flush();
   }
 
@@ -89,6 +83,8 @@ export class Outbox {
   /** Queues `write` (`{kind, label, request, scopes, details}`), and resolves once it is stored. */
   async enqueue(write) {
     await this.#runExclusive(async () => {
+      // If loading failed at the start, a new entry would otherwise overtake the stored ones.
+      await this.#loadEntries();
       this.#lastSequence += 1;
       const entry = {
         ...write,
@@ -104,6 +100,7 @@ export class Outbox {
   }
 
   async retryEntry(entry) {
+    this.#internalErrorCounts.delete(entry.id);
     await this.#setFailure(entry, null);
     this.flush();
   }
@@ -114,11 +111,42 @@ export class Outbox {
   }
 
   async discardAll() {
+    await this.#runExclusive(() => this.#loadEntries());
     await Promise.all(this.#entries.map((entry) => this.#removeEntry(entry)));
   }
 
   /** Sends entries one at a time, until none is sendable or a retry has been scheduled. */
   flush() {
+    // If a request from before a reconnect is still failing, the retry follows it at once.
+    this.#retryCount = 0;
+    return this.#runFlush();
+  }
+
+  async #loadEntries() {
+    if (this.#isLoaded) return;
+    const { storage, userId } = this.#options;
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));
+    const rows = await Promise.all(keys.map((key) => storage.getItem(key)));
+    const entries = rows
+      .flatMap((row) => this.#parseRow(row) ?? [])
+      .sort((first, second) => first.sequence - second.sequence);
+    this.#lastSequence = entries.at(-1)?.sequence ?? 0;
+    this.#isLoaded = true;
+    this.#setEntries(entries);
+  }
+
+  /** Returns null for a damaged row, so that it does not hide the others. */
+  #parseRow(row) {
+    try {
+      return JSON.parse(row);
+    } catch {
+      // The parser's own message quotes the row, which holds users' text.
+      this.#options.onError(new Error('A stored outbox row is not valid JSON'));
+      return null;
+    }
+  }
+
+  #runFlush() {
     clearTimeout(this.#retryTimer);
     this.#flushPromise ??= this.#sendEntries().then(() => {
       this.#flushPromise = null;
@@ -129,27 +157,34 @@ export class Outbox {
 
   async #sendEntries() {
     try {
+      await this.#runExclusive(() => this.#loadEntries());
       while (this.#isRunning && findSendableEntry(this.#entries)) {
         await this.#sendEntry(findSendableEntry(this.#entries));
         this.#retryCount = 0;
       }
     } catch {
-      // The entry is still queued, so `flush` schedules the next attempt.
+      // The entry is still queued, so `#runFlush` schedules the next attempt.
       this.#retryCount += 1;
     }
   }
 
   /** Removes `entry` or marks it as failed. Throws if it has to be sent again. */
   async #sendEntry(entry) {
+    let reply;
     try {
-      const reply = await this.#options.sendEntry(entry);
-      // After `stop`, the cache belongs to another session; the next start repeats the entry.
-      if (!this.#isRunning) return;
-      await this.#options.onReply(entry, reply);
+      reply = await this.#options.sendEntry(entry);
     } catch (error) {
       if (isRetryable(error) && !(await this.#isPersistentError(entry, error))) throw error;
-      await this.#setFailure(entry, error.message);
+      if (this.#isRunning) await this.#setFailure(entry, error.message);
       return;
+    }
+    // After `stop`, the cache belongs to another session; the next start repeats the entry.
+    if (!this.#isRunning) return;
+    if (isForeignReply(reply)) throw new Error('The reply did not come from the API');
+    try {
+      await this.#options.onReply(entry, reply);
+    } catch (error) {
+      this.#options.onError(error);
     }
     await this.#removeEntry(entry);
   }
@@ -165,7 +200,7 @@ export class Outbox {
 
   #scheduleRetry() {
     const delayMs = Math.min(500 * 2 ** this.#retryCount, MAX_RETRY_DELAY_MS);
-    this.#retryTimer = setTimeout(() => this.flush(), delayMs);
+    this.#retryTimer = setTimeout(() => this.#runFlush(), delayMs);
   }
 
   #setFailure(entry, failure) {

@@ -10,6 +10,15 @@ const MAX_AGE_MS = 60 * DAY_MS;
 
 const countBytes = (text) => new TextEncoder().encode(text).length;
 
+/** Returns null for a damaged row, which `restore` then deletes. */
+const parseRow = ([key, text]) => {
+  try {
+    return { key, size: countBytes(text), ...JSON.parse(text) };
+  } catch {
+    return null;
+  }
+};
+
 /** An infinite query refetches every page that it holds, so only its first page is stored. */
 const keepFirstPage = (data) =>
   data?.pageParams
@@ -60,10 +69,11 @@ export const createQueryCache = (
     return Promise.all([deleteRows(listKeysOverLimit()), storage.setItem(key, row)]);
   };
 
-  const mirrorEvent = async ({ query, action }) => {
+  const mirrorEvent = async ({ type, query, action }) => {
     const key = VERSION_PREFIX + query.queryHash;
     if (action?.type === 'success' && !query.meta?.isTransient) await storeQuery(key, query);
     if (action?.type === 'error' && action.error.status === 404) await deleteRows([key]);
+    if (type === 'removed' && rowSizes.has(key)) await deleteRows([key]);
   };
 
   return {
@@ -73,8 +83,8 @@ export const createQueryCache = (
       const currentKeys = keys.filter((key) => key.startsWith(VERSION_PREFIX));
       const pairs = currentKeys.length > 0 ? await storage.multiGet(currentKeys) : [];
       const rows = pairs
-        .map(([key, text]) => ({ key, size: countBytes(text), ...JSON.parse(text) }))
-        .filter(({ updatedAt }) => Date.now() - updatedAt < MAX_AGE_MS)
+        .map(parseRow)
+        .filter((row) => row && Date.now() - row.updatedAt < MAX_AGE_MS)
         .sort((first, second) => first.updatedAt - second.updatedAt);
       for (const { key, size, queryKey, data, updatedAt } of rows) {
         queryClient.setQueryData(queryKey, data, { updatedAt });
@@ -89,6 +99,7 @@ export const createQueryCache = (
       queryClient.getQueryCache().subscribe((event) => mirrorEvent(event).catch(onError)),
 
     async clear() {
+      rowSizes.clear();
       queryClient.clear();
       await deleteRows(await listStoredKeys());
     },
