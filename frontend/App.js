@@ -8,6 +8,7 @@ import { OutboxProvider } from './src/context/OutboxContext';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { ToastProvider } from './src/context/ToastContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { Prefetcher } from './src/offline/prefetch';
 
 export const App = ({ services }) => (
   <GestureHandlerRootView>
@@ -19,6 +20,7 @@ export const App = ({ services }) => (
               <AuthProvider>
                 <OutboxProvider>
                   <ListingScopeProvider>
+                    <Prefetcher />
                     <RootNavigator />
                   </ListingScopeProvider>
                 </OutboxProvider>

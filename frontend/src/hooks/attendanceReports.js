@@ -1,0 +1,69 @@
+import {
+  getAttendancePercent,
+  isUnderThreshold,
+  MIN_ABSENCE_STREAK,
+} from '@chalklane/common/attendance/marks';
+import { useQuery } from '@tanstack/react-query';
+import * as attendanceApi from '../api/attendance';
+import { useOutboxEntries } from '../context/OutboxContext';
+import { attendanceKeys, getInsightsOptions, getTrendsOptions } from '../offline/attendanceCache';
+import { getSyncStatus } from '../offline/queuedMarks';
+import { useQueuedTotals } from './attendance';
+import { useInvalidatingMutation } from './queryHelpers';
+
+const replaceItems = (list, items) => ({
+  items,
+  total: list.total + items.length - list.items.length,
+});
+
+/** Judges `queuedStudents` again by `isFlagged`, and sorts the list by ascending `getRank`. */
+const overlayStudents = (list, queuedStudents, { isFlagged, getRank }) => {
+  const queuedIds = new Set(queuedStudents.map(({ enrolmentId }) => enrolmentId));
+  const items = [
+    ...list.items.filter(({ enrolmentId }) => !queuedIds.has(enrolmentId)),
+    ...queuedStudents.filter(isFlagged),
+  ];
+  return replaceItems(
+    list,
+    items.sort((first, second) => getRank(first) - getRank(second)),
+  );
+};
+
+/** Reads the follow-up lists of `listingId`, or of all listings, with queued marks counted. */
+export const useInsights = (listingId) => {
+  const entries = useOutboxEntries();
+  const queuedStudents = [...useQueuedTotals().values()].filter(
+    (student) => student.leftAt === null && (!listingId || student.listingId === listingId),
+  );
+  return useQuery({
+    ...getInsightsOptions(listingId),
+    select: ({ thresholdPercent, missedRegisters, lowAttendance, absenceStreaks }) => ({
+      thresholdPercent,
+      missedRegisters: replaceItems(
+        missedRegisters,
+        missedRegisters.items.filter(
+          ({ batchId, date }) => getSyncStatus(entries, batchId, date) === 'synced',
+        ),
+      ),
+      lowAttendance: overlayStudents(lowAttendance, queuedStudents, {
+        isFlagged: (student) => isUnderThreshold(student, thresholdPercent),
+        getRank: getAttendancePercent,
+      }),
+      absenceStreaks: overlayStudents(absenceStreaks, queuedStudents, {
+        isFlagged: ({ absenceStreak }) => absenceStreak >= MIN_ABSENCE_STREAK,
+        getRank: ({ absenceStreak }) => -absenceStreak,
+      }),
+    }),
+  });
+};
+
+export const useBatchTrends = (listingId) => useQuery(getTrendsOptions(listingId));
+
+export const useRegisterChanges = (batchId, date) =>
+  useQuery({
+    queryKey: attendanceKeys.report('changes', { batchId, date }),
+    queryFn: () => attendanceApi.listRegisterChanges(batchId, date),
+  });
+
+export const useUpdateAttendanceSettings = () =>
+  useInvalidatingMutation(attendanceApi.updateSettings, [attendanceKeys.reports]);
