@@ -49,16 +49,21 @@ client.interceptors.request.use((config) => {
   return config;
 });
 
+const isCurrentSession = (config) =>
+  (config?.headers.Authorization ?? null) === authorizationHeader;
+
 client.interceptors.response.use(
   ({ config, data }) => {
+    // A read that outlasts its session must not refill the cache that signing out has emptied.
+    if (config.method === 'get' && config.headers.Authorization && !isCurrentSession(config)) {
+      throw new ApiError({ code: 'unauthorized', message: 'Please sign in again' }, 401);
+    }
     if (config.headers['Idempotency-Key'] === unconfirmedWrite?.key) unconfirmedWrite = null;
     return data;
   },
   (axiosError) => {
     const error = ApiError.fromAxiosError(axiosError);
-    const isCurrentSession =
-      (axiosError.config?.headers.Authorization ?? null) === authorizationHeader;
-    if (isCurrentSession) errorListeners.forEach((listener) => listener(error));
+    if (isCurrentSession(axiosError.config)) errorListeners.forEach((listener) => listener(error));
     throw error;
   },
 );
