@@ -1,0 +1,56 @@
+import { formatReviewerName } from '@chalklane/common/reviews';
+import { idSchema } from '@chalklane/common/schemas/fields';
+import { z } from 'zod';
+import { NotFoundError, requireFound } from '../../platform/errors.js';
+import { buildPage, decodeCursor, PAGE_SIZE } from '../../platform/pagination.js';
+import { hasEnrolment } from '../batches/service.js';
+import * as queries from './queries.js';
+import { summarizeRatings } from './ratings.js';
+
+// The year 0000 is valid in ISO 8601 and an error in PostgreSQL.
+const sortKeySchema = z.tuple([z.iso.datetime().startsWith('2'), idSchema]);
+
+const toPublicReview = ({ learnerName, ...review }) => ({
+  ...review,
+  reviewerName: formatReviewerName(learnerName),
+});
+
+export const isEligibleReviewer = async (context, learnerId, listingId) =>
+  (await hasEnrolment(context, learnerId, listingId)) ||
+  queries.hasConvertedLead(context.db, learnerId, listingId);
+
+export const getReview = async ({ db }, id) =>
+  toPublicReview(requireFound(await queries.findReview(db, id)));
+
+const getPermissions = async (context, user, listing) => {
+  if (user?.role !== 'learner') {
+    return { ownReview: null, canReview: false, canReply: user?.id === listing.ownerId };
+  }
+  const ownReview = await queries.findLearnerReview(context.db, user.id, listing.id);
+  return {
+    ownReview: ownReview ? toPublicReview(ownReview) : null,
+    canReview: Boolean(ownReview) || (await isEligibleReviewer(context, user.id, listing.id)),
+    canReply: false,
+  };
+};
+
+/**
+ * Returns a page of reviews with the rating summary and what `user` (null for a guest) may do.
+ * An unpublished listing's reviews are readable by its owner, its students and admins only.
+ */
+export const listReviews = async (context, user, listingId, cursor) => {
+  const afterKey = decodeCursor(cursor, sortKeySchema);
+  const listing = requireFound(await queries.findListing(context.db, listingId));
+  const permissions = await getPermissions(context, user, listing);
+  const isReadable =
+    listing.published || permissions.canReview || permissions.canReply || user?.role === 'admin';
+  if (!isReadable) throw new NotFoundError();
+
+  const rows = await queries.listReviews(context.db, listingId, afterKey, PAGE_SIZE + 1);
+  return {
+    ...buildPage(rows.map(toPublicReview), ({ createdAt, id }) => [createdAt, id]),
+    ...(await summarizeRatings(context, listingId)),
+    ...permissions,
+    listingName: listing.name,
+  };
+};

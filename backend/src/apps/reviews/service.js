@@ -1,0 +1,3 @@
+export { getReview, listReviews } from './reading.js';
+export { deleteOwnReply, removeReply, saveReply } from './replies.js';
+export { createReview, deleteOwnReview, removeReview, updateReview } from './writing.js';
