@@ -7,7 +7,7 @@ import { getAccountKey } from '../offline/storedSession';
 /**
  * A JSON value that is kept on the device for the current account and shared by every caller with
  * the same `name`. Setting null deletes it. Updates render asynchronously, so a text input keeps
- * its own state and writes through.
+ * its own state and writes through. `setValue` also takes a function of the stored value or null.
  */
 export const useStoredState = (name, defaultValue) => {
   const storageKey = getAccountKey(useAuth().user?.id, name);
@@ -21,7 +21,9 @@ export const useStoredState = (name, defaultValue) => {
   });
 
   const setValue = useCallback(
-    (value) => {
+    (update) => {
+      const currentValue = queryClient.getQueryData(['storedState', storageKey]) ?? null;
+      const value = typeof update === 'function' ? update(currentValue) : update;
       queryClient.setQueriesData({ queryKey: ['storedState', storageKey] }, value);
       return value === null
         ? AsyncStorage.removeItem(storageKey)

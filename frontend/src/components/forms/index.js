@@ -5,7 +5,7 @@ export { FormScreen } from './FormScreen';
 export { FormSheet } from './FormSheet';
 export { PhoneField } from './PhoneField';
 export { PickerButton } from './PickerButton';
-export { ScheduleFields } from './ScheduleFields';
+export { ScheduleFields, TimeRangeFields } from './ScheduleFields';
 export { SelectField } from './SelectField';
 export { SubmitButton } from './SubmitButton';
 export { SwitchField } from './SwitchField';

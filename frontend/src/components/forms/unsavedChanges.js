@@ -17,10 +17,12 @@ export const useHasUnsavedChanges = (form) => {
 };
 
 /** Asks before the screen is left, by any means, while `hasUnsavedChanges` is true. */
-export const useUnsavedChangesGuard = (hasUnsavedChanges) => {
+export const useUnsavedChangesGuard = (hasUnsavedChanges, onDiscard) => {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (await confirmAction(DISCARD_DIALOG)) navigation.dispatch(data.action);
+    if (!(await confirmAction(DISCARD_DIALOG))) return;
+    navigation.dispatch(data.action);
+    onDiscard?.();
   });
 };
