@@ -10,6 +10,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { authenticateRequest } from './apps/accounts/service.js';
+import { attachSocketHub } from './apps/realtime/service.js';
 import { loadRoutes } from './domains.js';
 import { NotFoundError } from './platform/errors.js';
 import { handleError } from './platform/http/errorHandler.js';
@@ -51,7 +52,8 @@ export const buildServer = async (context, { plugins = [] } = {}) => {
   });
   await server.register(formbody);
   await server.register(multipart, { limits: { files: 1, fields: 10 } });
-  await server.register(websocket, { options: { maxPayload: 1024 } });
+  await server.register(websocket, { options: { maxPayload: 1024, closeTimeout: 2000 } });
+  attachSocketHub(server, context);
   await server.register(swagger, { openapi, transform: jsonSchemaTransform });
   for (const [plugin, options] of plugins) await server.register(plugin, options);
 

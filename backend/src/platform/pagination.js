@@ -27,7 +27,7 @@ export const buildPage = (rows, getSortKey, pageSize = PAGE_SIZE) => {
   };
 };
 
-const timestampKeySchema = z.tuple([timestampSchema, idSchema]);
+export const timestampKeySchema = z.tuple([timestampSchema, idSchema]);
 
 /**
  * Pages the knex `query` by the `timestamptz(3)` column `column` of the table or alias `table`, with

@@ -9,6 +9,8 @@ import { runIdempotentWrite } from './idempotency.js';
  * @property {string} summary shown in the OpenAPI document
  * @property {boolean} [isPublic] true if no sign-in is needed; `request.user` may then be null
  * @property {string[]} [roles] the roles that may call it, any other gets 404; default: every role
+ * @property {(context, request) => Promise<object | null>} [authenticate] finds `request.user` by
+ *   other means than the bearer token; it runs before validation
  * @property {z.ZodType} [params]
  * @property {z.ZodType} [query]
  * @property {z.ZodType} [body]
@@ -41,6 +43,7 @@ export const registerRoute = (server, context, route, authenticateRequest) => {
     tags,
     isPublic,
     roles,
+    authenticate = (_context, request) => authenticateRequest(request),
     params,
     query,
     body,
@@ -63,7 +66,7 @@ export const registerRoute = (server, context, route, authenticateRequest) => {
       response: { ...(response && { [status]: response }), '4xx': errorResponseSchema },
     },
     async onRequest(request) {
-      request.user = await authenticateRequest(request);
+      request.user = await authenticate(context, request);
       assertAccess({ isPublic, roles }, request.user);
     },
     async handler(request, reply) {
