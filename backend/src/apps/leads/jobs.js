@@ -1,0 +1,3 @@
+import { sendUnreadEmail } from './service.js';
+
+export const jobs = [{ name: 'sendUnreadEmail', run: sendUnreadEmail }];
