@@ -10,10 +10,10 @@ import { useServices } from './ServicesContext';
 
 const OutboxContext = createContext(null);
 
-export const OutboxProvider = ({ children }) => {
+/** Runs an Outbox for the current account. `options` must be memoized; see its constructor. */
+export const useRunningOutbox = (options) => {
   const userId = useAuth().user?.id ?? 'guest';
   const { crashReporter } = useServices();
-  const queryClient = useQueryClient();
 
   const outbox = useMemo(
     () =>
@@ -21,12 +21,11 @@ export const OutboxProvider = ({ children }) => {
         userId,
         storage: AsyncStorage,
         generateId: randomUUID,
-        sendEntry: sendOutboxEntry,
         checkHealth,
-        onReply: (entry, reply) => replyHandlers[entry.kind](queryClient, entry, reply),
         onError: crashReporter.recordError,
+        ...options,
       }),
-    [userId, queryClient, crashReporter],
+    [userId, crashReporter, options],
   );
 
   useEffect(() => {
@@ -40,7 +39,19 @@ export const OutboxProvider = ({ children }) => {
     };
   }, [outbox, crashReporter]);
 
-  return <OutboxContext value={outbox}>{children}</OutboxContext>;
+  return outbox;
+};
+
+export const OutboxProvider = ({ children }) => {
+  const queryClient = useQueryClient();
+  const options = useMemo(
+    () => ({
+      sendEntry: sendOutboxEntry,
+      onReply: (entry, reply) => replyHandlers[entry.kind](queryClient, entry, reply),
+    }),
+    [queryClient],
+  );
+  return <OutboxContext value={useRunningOutbox(options)}>{children}</OutboxContext>;
 };
 
 export const useOutbox = () => useContext(OutboxContext);

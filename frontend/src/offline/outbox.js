@@ -55,9 +55,11 @@ export class Outbox {
    * @param {(entry: OutboxEntry, reply: unknown) => Promise<void>} options.onReply runs before the
    *   entry is removed
    * @param {(error: Error) => void} options.onError receives the faults that the queue continues past
+   * @param {string} [options.keyPrefix] of the stored entries, for a second queue of the account
+   * @param {(error: ApiError) => boolean} [options.isRetryable] false marks the entry as failed
    */
   constructor(options) {
-    this.#options = options;
+    this.#options = { keyPrefix: getKeyPrefix(options.userId), isRetryable, ...options };
   }
 
   getEntries = () => this.#entries;
@@ -124,8 +126,8 @@ export class Outbox {
 
   async #loadEntries() {
     if (this.#isLoaded) return;
-    const { storage, userId } = this.#options;
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));
+    const { storage, keyPrefix } = this.#options;
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
     const rows = await Promise.all(keys.map((key) => storage.getItem(key)));
     const entries = rows
       .flatMap((row) => this.#parseRow(row) ?? [])
@@ -174,7 +176,9 @@ export class Outbox {
     try {
       reply = await this.#options.sendEntry(entry);
     } catch (error) {
-      if (isRetryable(error) && !(await this.#isPersistentError(entry, error))) throw error;
+      if (this.#options.isRetryable(error) && !(await this.#isPersistentError(entry, error))) {
+        throw error;
+      }
       if (this.#isRunning) await this.#setFailure(entry, error.message);
       return;
     }
@@ -228,7 +232,7 @@ export class Outbox {
   }
 
   #getKey(entry) {
-    return getKeyPrefix(this.#options.userId) + entry.id;
+    return this.#options.keyPrefix + entry.id;
   }
 
   #setEntries(entries) {
