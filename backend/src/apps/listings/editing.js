@@ -4,6 +4,7 @@ import { listingChangesSchema } from '@chalklane/common/schemas/listings';
 import { ConflictError, requireFound } from '../../platform/errors.js';
 import { flagAbusiveText } from '../moderation/service.js';
 import { getOwnedUploads } from '../uploads/service.js';
+import { handleListingEdit } from '../verification/service.js';
 import { resolveChanges } from './changes.js';
 import * as queries from './queries.js';
 import { updateAndIndex } from './records.js';
@@ -48,6 +49,7 @@ export const updateListing = async (context, user, id, changes) => {
 
   await queries.replaceChildren(context.db, id, children);
   await updateAndIndex(context, { id }, columns);
+  await handleListingEdit(context, before, after);
   if (after.published) await moderateTexts(context, after);
 };
 
