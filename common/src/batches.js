@@ -7,7 +7,12 @@ export const describeFullBatch = ({ name, capacity }) =>
 
 /** Returns the form in which two spellings of a student's name are compared. */
 export const getNameKey = (name) =>
-  name.normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
+  name
+    .normalize('NFKC')
+    .replace(/['‘’]|\u200C|\u200D/g, '')
+    .replace(/[\s.,‐–—-]+/g, ' ')
+    .trim()
+    .toLowerCase();
 
 /**
  * A student matches if the name contains all `words`, or the E.164 phone contains `digits`.

@@ -35,3 +35,11 @@ export const createProviderWithBatch = async (backend, batchFields, listingField
 
 export const listRoster = async (provider, batch) =>
   (await provider.get(`/batches/${batch.id}/enrolments`)).items;
+
+/** Posts `content` (text or bytes) to the import, and resolves to the response of any status. */
+export const requestImport = (provider, batch, content, query) => {
+  const body = new FormData();
+  body.append('file', new Blob([content]), 'students');
+  const url = `/batches/${batch.id}/import?${new URLSearchParams(query)}`;
+  return provider.request('POST', url, { body });
+};

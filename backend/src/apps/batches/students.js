@@ -1,6 +1,6 @@
 import { getNameKey, parseStudentSearch } from '@chalklane/common/batches';
-import { normalizePhone } from '@chalklane/common/phone';
 import { idSchema } from '@chalklane/common/schemas/fields';
+import { createPhoneSchema } from '@chalklane/common/schemas/phone';
 import { z } from 'zod';
 import { requireFound, ValidationError } from '../../platform/errors.js';
 import { buildPage, decodeCursor } from '../../platform/pagination.js';
@@ -14,9 +14,8 @@ const cursorKeySchema = z.tuple([z.string().refine((name) => !name.includes('\0'
 
 /** Converts the typed `text` of the request field `fieldName` to E.164, or to null if it is empty. */
 export const parsePhoneField = (fieldName, text, country) => {
-  if (!text) return null;
-  const phone = normalizePhone(text, country);
-  if (!phone) throw new ValidationError({ [fieldName]: 'Enter a valid phone number' });
+  const { data: phone, error } = createPhoneSchema(country).safeParse(text ?? null);
+  if (error) throw new ValidationError({ [fieldName]: error.issues[0].message });
   return phone;
 };
 
