@@ -33,6 +33,9 @@ const { result } = concurrently(
         PORT,
         HOST: isForPhone ? '0.0.0.0' : host,
         PUBLIC_URL: apiUrl,
+        APP_LINK_PREFIX: isForPhone
+          ? `exp://${host}:${APP_PORT}/--/`
+          : `http://localhost:${APP_PORT}/`,
         APP_URL: `http://localhost:${APP_PORT}`,
       },
     },

@@ -10,6 +10,7 @@ export const up = (db) =>
       home_lat double precision check (home_lat between -90 and 90),
       home_lng double precision check (home_lng between -180 and 180),
       home_label text,
+      home_country text,
       push_enabled boolean not null default true,
       suspended_at timestamptz,
       created_at timestamptz not null default now(),
@@ -31,6 +32,24 @@ export const up = (db) =>
       expires_at timestamptz not null
     );
 
+    create table social_identities (
+      provider text not null check (provider in ('google', 'apple')),
+      subject text not null,
+      user_id uuid not null references users on delete cascade,
+      -- Apple's refresh token, encrypted, kept only to revoke it when the account is deleted.
+      encrypted_grant text,
+      primary key (provider, subject)
+    );
+    create index on social_identities (user_id);
+
+    -- The grants of deleted accounts, until their provider has confirmed the revocation.
+    create table pending_revocations (
+      id uuid primary key default gen_random_uuid(),
+      provider text not null,
+      encrypted_grant text not null,
+      created_at timestamptz not null
+    );
+
     create table idempotency_keys (
       user_id uuid not null references users on delete cascade,
       key text not null,
@@ -49,4 +68,6 @@ export const up = (db) =>
   `);
 
 export const down = (db) =>
-  db.raw('drop table rate_limits, idempotency_keys, sign_in_codes, sessions, users');
+  db.raw(
+    'drop table rate_limits, idempotency_keys, pending_revocations, social_identities, sign_in_codes, sessions, users',
+  );

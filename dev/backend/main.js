@@ -4,6 +4,7 @@ import { startBackend, waitForShutdownSignal } from '@chalklane/backend/backend'
 import { createContext } from '@chalklane/backend/platform/context';
 import { setUpDevDatabase } from './database.js';
 import { startMailServer } from './mailServer.js';
+import { startOpenIdServer } from './openIdServer.js';
 import { createDatabaseIfMissing, getDatabaseUrl } from './postgres.js';
 import { buildDevServer } from './server.js';
 import { createDevSettings } from './settings.js';
@@ -13,6 +14,7 @@ const {
   PORT = '4000',
   PUBLIC_URL = `http://127.0.0.1:${PORT}`,
   APP_URL,
+  APP_LINK_PREFIX,
 } = process.env;
 const DATABASE_URL = process.env.DATABASE_URL || getDatabaseUrl('chalklane_dev');
 const UPLOADS_DIRECTORY = fileURLToPath(new URL('../../.data/uploads', import.meta.url));
@@ -20,7 +22,13 @@ const UPLOADS_DIRECTORY = fileURLToPath(new URL('../../.data/uploads', import.me
 const runDevBackend = async () => {
   await createDatabaseIfMissing(DATABASE_URL);
   const mailServer = await startMailServer();
+  const openIdServer = await startOpenIdServer({
+    host: HOST,
+    publicHost: new URL(PUBLIC_URL).hostname,
+  });
   const settings = createDevSettings({
+    ...openIdServer.variables,
+    APP_LINK_PREFIX,
     DATABASE_URL,
     HOST,
     PORT,
@@ -40,6 +48,7 @@ const runDevBackend = async () => {
   await waitForShutdownSignal();
   await stopBackend();
   await mailServer.stop();
+  await openIdServer.stop();
 };
 
 await runDevBackend().catch((error) => {

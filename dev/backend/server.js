@@ -24,6 +24,11 @@ export const buildDevServer = async (context, mailServer) => {
     ],
   });
 
+  // In a browser, social sign-in runs in a pop-up, which this header would cut off from the app.
+  server.addHook('onSend', async (_request, reply) => {
+    reply.raw.removeHeader('Cross-Origin-Opener-Policy');
+  });
+
   server.get(
     '/dev/mail',
     { schema: { hide: true, querystring: z.object({ to: z.string().optional() }) } },

@@ -1,3 +1,4 @@
+import { APP_SCHEME } from '@chalklane/common/brand';
 import { z } from 'zod';
 
 const webUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' });
@@ -16,11 +17,35 @@ const settingsSchema = z.object({
   privacyUrl: webUrlSchema,
   androidStoreUrl: webUrlSchema.optional(),
   iosStoreUrl: webUrlSchema.optional(),
+  appLinkPrefix: z.string().default(`${APP_SCHEME}://`),
+  googleClientId: z.string().optional(),
+  googleClientSecret: z.string().optional(),
+  googleIssuerUrl: webUrlSchema.default('https://accounts.google.com'),
+  appleClientId: z.string().optional(),
+  appleTeamId: z.string().optional(),
+  appleKeyId: z.string().optional(),
+  applePrivateKey: z
+    .string()
+    .startsWith('-----BEGIN PRIVATE KEY-----', 'must be the content of the .p8 file')
+    .transform((key) => key.replaceAll('\\n', '\n'))
+    .optional(),
+  appleIssuerUrl: webUrlSchema.default('https://appleid.apple.com'),
   host: z.string().default('127.0.0.1'),
   port: z.coerce.number().int().min(0).max(65535).default(4000),
   trustedProxies: z.string().default('loopback'),
   logLevel: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+/** The settings of a group are set together or not at all. */
+const SETTING_GROUPS = [
+  ['googleClientId', 'googleClientSecret'],
+  ['appleClientId', 'appleTeamId', 'appleKeyId', 'applePrivateKey'],
+];
+
+const requireStartedGroups = (values) => {
+  const names = SETTING_GROUPS.filter((group) => group.some((name) => values[name])).flat();
+  return settingsSchema.required(Object.fromEntries(names.map((name) => [name, true])));
+};
 
 const toVariableName = (settingName) => settingName.replace(/[A-Z]/g, '_$&').toUpperCase();
 
@@ -37,7 +62,7 @@ export const parseSettings = (environment) => {
       environment[toVariableName(name)] || undefined,
     ]),
   );
-  const result = settingsSchema.safeParse(values);
+  const result = requireStartedGroups(values).safeParse(values);
   if (result.success) return result.data;
   const lines = result.error.issues.map(
     ({ path: [name], message }) =>

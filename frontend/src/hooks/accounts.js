@@ -1,16 +1,34 @@
 import { formatCount } from '@chalklane/common/text';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import * as accountsApi from '../api/accounts';
 import { useAuth } from '../context/AuthContext';
 import { useConfirm } from '../context/DialogContext';
 import { useOutbox } from '../context/OutboxContext';
 import { clearAccountValues } from '../offline/storedSession';
+import { requestSocialGrant } from '../services/socialAuthorization';
 
 export const useRequestSignInCode = () =>
   useMutation({ mutationFn: accountsApi.requestSignInCode });
 
 export const useVerifySignInCode = () =>
   useMutation({ mutationFn: accountsApi.verifySignInCode, onSuccess: useAuth().startSession });
+
+export const useSocialProviders = () =>
+  useQuery({ queryKey: ['accounts', 'socialProviders'], queryFn: accountsApi.listSocialProviders });
+
+/** A mutation of a provider's key. It succeeds without a session if the user backs out. */
+export const useSocialSignIn = () => {
+  const { startSession } = useAuth();
+  return useMutation({
+    mutationFn: async (provider) => {
+      const grant = await requestSocialGrant(await accountsApi.getSocialAuthorization(provider));
+      if (grant) await startSession(await accountsApi.exchangeSocialGrant(provider, grant));
+    },
+  });
+};
+
+export const useOperator = () =>
+  useQuery({ queryKey: ['accounts', 'operator'], queryFn: accountsApi.getOperator });
 
 export const useUpdateProfile = () =>
   useMutation({ mutationFn: accountsApi.updateProfile, onSuccess: useAuth().updateUser });

@@ -1,4 +1,5 @@
 import { APP_SCHEME } from '@chalklane/common/brand';
+import { SOCIAL_RETURN_PATH } from '@chalklane/common/schemas/accounts';
 import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { listStackScreens, listTabScreens } from './screens';
@@ -22,6 +23,8 @@ const buildLinkingConfig = (audience) => {
 /** `onUnmatchedPath(path)` receives a link that names no screen of `audience`. */
 export const buildLinking = (audience, onUnmatchedPath) => ({
   prefixes: [`${APP_SCHEME}://`, createURL('/')],
+  // Android also delivers a social sign-in's answer as a link, which would replace the destination.
+  filter: (url) => !url.includes(SOCIAL_RETURN_PATH),
   config: buildLinkingConfig(audience),
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);

@@ -6,6 +6,7 @@ import { consumeRateLimit } from '../../platform/rateLimits.js';
 import { hashWithSecret } from '../../platform/secrets.js';
 import * as queries from './queries.js';
 import { createSession } from './sessions.js';
+import { linkIdentity, readLinkToken } from './socialIdentities.js';
 import { findOrCreateUser } from './users.js';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -73,9 +74,14 @@ export const consumeSignInCode = async (context, { email, code }) => {
     throw new ValidationError({ code: 'That code isn’t right. Check the latest e-mail.' });
 };
 
-export const signInWithCode = async (context, credentials) => {
-  await consumeSignInCode(context, credentials);
-  return createSession(context, await findOrCreateUser(context, credentials.email));
+/** With a `linkToken`, the code also confirms the address of that social identity. */
+export const signInWithCode = async (context, { email, code, linkToken }) => {
+  const identity = linkToken && (await readLinkToken(context, linkToken, email));
+  await consumeSignInCode(context, { email, code });
+  const user = await (identity
+    ? linkIdentity(context, identity)
+    : findOrCreateUser(context, email));
+  return createSession(context, user);
 };
 
 export const deleteExpiredSignInCodes = ({ db, clock }) =>

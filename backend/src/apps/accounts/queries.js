@@ -2,6 +2,10 @@ import { queryRow } from '../../platform/database.js';
 
 export const findUser = (db, id) => db('users').where({ id }).first();
 
+export const findUserByEmail = (db, email) => db('users').where({ email }).first();
+
+export const deleteUser = (db, id) => db('users').where({ id }).delete();
+
 export const upsertUserByEmail = async (db, user) => {
   const [stored] = await db('users')
     .insert(user)
@@ -66,3 +70,31 @@ export const deleteUserSessions = (db, userId) => db('sessions').where({ userId 
 
 export const deleteIdleSessions = (db, idleCutoff) =>
   db('sessions').where('lastUsedAt', '<', idleCutoff).delete();
+
+export const findIdentityUser = (db, { provider, subject }) =>
+  db('socialIdentities')
+    .join('users', 'users.id', 'userId')
+    .where({ provider, subject })
+    .first('users.*');
+
+export const upsertIdentity = (db, userId, { provider, subject, encryptedGrant }) =>
+  db('socialIdentities')
+    .insert({ userId, provider, subject, encryptedGrant })
+    .onConflict(['provider', 'subject'])
+    .merge({
+      encryptedGrant: db.raw(
+        'coalesce(excluded.encrypted_grant, social_identities.encrypted_grant)',
+      ),
+    });
+
+export const listIdentities = (db, userId) => db('socialIdentities').where({ userId });
+
+export const insertRevocation = async (db, revocation) =>
+  (await db('pendingRevocations').insert(revocation).returning('id'))[0].id;
+
+export const findRevocation = (db, id) => db('pendingRevocations').where({ id }).first();
+
+export const deleteRevocation = (db, id) => db('pendingRevocations').where({ id }).delete();
+
+export const deleteRevocationsBefore = (db, cutoff) =>
+  db('pendingRevocations').where('createdAt', '<', cutoff).delete();

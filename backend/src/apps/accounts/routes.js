@@ -1,11 +1,12 @@
 import {
   codeRequestSchema,
-  codeVerificationSchema,
+  codeSignInSchema,
   profileChangesSchema,
   sessionSchema,
   userSchema,
 } from '@chalklane/common/schemas/accounts';
 import * as accounts from './service.js';
+import { socialRoutes } from './socialRoutes.js';
 
 export const routes = [
   {
@@ -22,7 +23,7 @@ export const routes = [
     url: '/auth/email/verify',
     summary: 'Exchange a sign-in code for a session token',
     isPublic: true,
-    body: codeVerificationSchema,
+    body: codeSignInSchema,
     response: sessionSchema,
     respond: (context, { body }) => accounts.signInWithCode(context, body),
   },
@@ -37,7 +38,7 @@ export const routes = [
     url: '/me',
     summary: 'The signed-in user',
     response: userSchema,
-    respond: (_context, { user }) => user,
+    respond: (context, { user }) => accounts.toUserReply(context, user),
   },
   {
     method: 'PATCH',
@@ -46,6 +47,7 @@ export const routes = [
     body: profileChangesSchema,
     response: userSchema,
     write: (context, { user, body }) => accounts.updateProfile(context, user, body),
-    respond: (context, { user }) => accounts.getUser(context, user.id),
+    respond: (context, { user }) => accounts.getProfile(context, user.id),
   },
+  ...socialRoutes,
 ];

@@ -1,4 +1,12 @@
-export { deleteExpiredSignInCodes, sendSignInCode, signInWithCode } from './emailSignIn.js';
+export { restoreUser, setUserRole, suspendUser } from './administration.js';
+export {
+  consumeSignInCode,
+  deleteExpiredSignInCodes,
+  sendSignInCode,
+  signInWithCode,
+} from './emailSignIn.js';
+export { getAuthorizationRequest } from './openIdClient.js';
+export { getProfile, toUserReply, updateProfile } from './profile.js';
 export {
   authenticateRequest,
   createSession,
@@ -6,4 +14,7 @@ export {
   revokeAllSessions,
   revokeSession,
 } from './sessions.js';
-export { findOrCreateUser, getUser, updateProfile } from './users.js';
+export { deleteStaleRevocations, revokePendingGrant } from './socialIdentities.js';
+export { listConfiguredProviders } from './socialProviders.js';
+export { buildAppReturnUrl, signInWithProvider } from './socialSignIn.js';
+export { deleteUser, findOrCreateUser, findUserByEmail, lockUser } from './users.js';

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@chalklane/common/durations';
 import { ConflictError } from '../../platform/errors.js';
 import { publishEvent } from '../../platform/events.js';
 import { generateToken, hashToken } from '../../platform/secrets.js';
+import { toUserReply } from './profile.js';
 import * as queries from './queries.js';
 
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
@@ -9,7 +10,8 @@ const TOUCH_INTERVAL_MS = HOUR_MS;
 
 const getIdleCutoff = (clock) => new Date(clock.now() - IDLE_TIMEOUT_MS);
 
-export const createSession = async ({ db, clock, settings }, user) => {
+export const createSession = async (context, user) => {
+  const { db, clock, settings } = context;
   if (user.suspendedAt) {
     throw new ConflictError(
       'account_suspended',
@@ -22,7 +24,7 @@ export const createSession = async ({ db, clock, settings }, user) => {
     tokenHash: hashToken(token),
     lastUsedAt: clock.now(),
   });
-  return { token, user };
+  return { token, user: toUserReply(context, user) };
 };
 
 /** Returns the user of the request's bearer token, with `sessionId`, or null. */

@@ -16,14 +16,15 @@ import { spacing } from '../../styles/theme';
 import { fonts } from '../../styles/typography';
 
 export const SignInCodeScreen = ({ route }) => {
-  const { email } = route.params;
+  const { email, linkToken } = route.params;
   const form = useSchemaForm(codeVerificationSchema, { email, code: '' });
   const code = useWatch({ control: form.control, name: 'code' }).trim();
   const verifyCode = useVerifySignInCode();
   const requestCode = useRequestSignInCode();
   const { showToast, showError } = useToast();
 
-  const submitCode = useEffectEvent(() => createSubmitHandler(form, verifyCode.mutateAsync)());
+  const signIn = (credentials) => verifyCode.mutateAsync({ ...credentials, linkToken });
+  const submitCode = useEffectEvent(() => createSubmitHandler(form, signIn)());
   useEffect(() => {
     if (code.length === SIGN_IN_CODE_LENGTH) submitCode();
   }, [code]);
@@ -39,7 +40,7 @@ export const SignInCodeScreen = ({ route }) => {
   return (
     <Screen
       title="Sign in"
-      footer={<SubmitButton form={form} title="Continue" onSubmit={verifyCode.mutateAsync} />}
+      footer={<SubmitButton form={form} title="Continue" onSubmit={signIn} />}
     >
       <ScrollBody gap="xl">
         <Column gap="xs">

@@ -6,6 +6,7 @@ import { Button, Column, Logo, Row, Text } from '../../../components/ui';
 import { useServices } from '../../../context/ServicesContext';
 import { createStyles, radius, spacing } from '../../../styles/theme';
 import { LaneIllustration } from './LaneIllustration';
+import { SocialSignInButtons } from './SocialSignInButtons';
 
 export const WelcomeScreen = ({ navigation }) => {
   const styles = useStyles();
@@ -51,6 +52,7 @@ export const WelcomeScreen = ({ navigation }) => {
           icon="mail-outline"
           onPress={() => navigation.navigate('SignIn')}
         />
+        <SocialSignInButtons />
         <Button
           title="Look around first"
           variant="text"
