@@ -54,7 +54,7 @@ export const SelectField = ({ form, name, label, options, ...fieldProps }) => {
       style={!isWheel && styles.dropdown}
     >
       {options.map((option, index) => (
-        <Picker.Item key={option.label} label={option.label} value={String(index)} />
+        <Picker.Item key={index} label={option.label} value={String(index)} />
       ))}
     </Picker>
   );
