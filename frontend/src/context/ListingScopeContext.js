@@ -8,17 +8,27 @@ const ListingScopeContext = createContext(null);
 
 /** Remembers which of a provider's listings the provider screens show. */
 export const ListingScopeProvider = ({ children }) => {
-  const { value: selectedId, setValue: selectListing } = useStoredState('listingScope', null);
-  const value = useMemo(() => ({ selectedId, selectListing }), [selectedId, selectListing]);
+  const {
+    value: selectedId,
+    setValue: selectListing,
+    isLoaded,
+  } = useStoredState('listingScope', null);
+  const value = useMemo(
+    () => ({ selectedId, selectListing, isLoaded }),
+    [selectedId, selectListing, isLoaded],
+  );
   return <ListingScopeContext value={value}>{children}</ListingScopeContext>;
 };
+
+/** The stored selection alone, with no API call. `selectedId` may name a listing that is gone. */
+export const useListingSelection = () => useContext(ListingScopeContext);
 
 /**
  * `listingId` is undefined while "All listings" is selected. `activeListing` is for screens that
  * need exactly one: the selected listing, else the first, and undefined if there is none.
  */
 export const useListingScope = () => {
-  const { selectedId, selectListing } = useContext(ListingScopeContext);
+  const { selectedId, selectListing } = useListingSelection();
   const listingsQuery = useOwnListings();
   const listings = listingsQuery.data?.items ?? NO_LISTINGS;
   const selectedListing = listings.find(({ id }) => id === selectedId);
