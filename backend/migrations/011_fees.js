@@ -75,6 +75,8 @@ export const up = (db) =>
     create table billed_months (
       enrolment_id uuid not null references enrolments on delete cascade,
       month date not null,
+      -- The due of an enrolment that the student has left pays for this month, as after a transfer.
+      is_carried_over boolean not null default false,
       primary key (enrolment_id, month)
     );
   `);

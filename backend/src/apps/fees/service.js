@@ -1,4 +1,8 @@
-import * as queries from './queries.js';
-
-/** True if the listing has a fee record or a monthly fee, either of which fixes its currency. */
-export const hasFeeRecords = ({ db }, listingId) => queries.hasFeeRecords(db, [listingId]);
+export { streamLedger } from './ledger.js';
+export { listFees, listLearnerFees, listLearnerPayments } from './lists.js';
+export { listMonthlyFees, raiseMonthlyDues, setMonthlyFee, stopMonthlyFee } from './monthlyFees.js';
+export { markOverdueFees } from './overdue.js';
+export { buildReceipt } from './receipt.js';
+export { changeFee, createFee, createFees, getFee, hasFeeRecords } from './records.js';
+export { getReminderSummary, sendOverdueReminders, sendReminder } from './reminders.js';
+export { getFeeSummary } from './totals.js';

@@ -1,0 +1,131 @@
+import { getMonthRange } from '@chalklane/common/dates';
+import { isOldestFirst, listStatuses } from '@chalklane/common/fees/lists';
+import { queryRows } from '../../platform/database.js';
+import { FEE_COLUMNS, FEE_JOINS } from './queries.js';
+
+/** Restricts the record `f` by the bindings of `toScopeBindings`. The planner drops unset parts. */
+export const SCOPE_CONDITION = `
+  (:batchId::uuid is null or f.batch_id = :batchId)
+  and (:studentId::uuid is null or f.student_id = :studentId)
+  and (:from::date is null or f.due_date between :from and :to)`;
+
+export const toScopeBindings = ({ batchId = null, studentId = null, month }) => ({
+  batchId,
+  studentId,
+  ...(month ? getMonthRange(month) : { from: null, to: null }),
+});
+
+const SORT_NAME = 'lower(s.name) collate "C"';
+
+const toSubstringPattern = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
+/**
+ * Lists up to `limit` records after the sort key `afterKey`. Each listing and status is read in the
+ * order of its index and the results are merged, so the cost does not grow with the history.
+ */
+export const listFees = (db, listingIds, filters, { afterKey, limit }) => {
+  const [direction, operator] = isOldestFirst(filters.status) ? ['asc', '>'] : ['desc', '<'];
+  const [afterDate, afterName, afterId] = afterKey ?? [null, null, null];
+  return queryRows(
+    db,
+    `with page as materialized (
+       select candidate.*
+       from unnest(:listingIds::uuid[]) listing (id)
+       cross join unnest(:statuses::text[]) status (name)
+       cross join lateral (
+         select f.id, f.due_date, ${SORT_NAME} as sort_name
+         from fee_records f join students s on s.id = f.student_id
+         where f.listing_id = listing.id and f.status = status.name and ${SCOPE_CONDITION}
+           and (:namePattern::text is null
+             or (s.listing_id = any(:listingIds) and s.name ilike :namePattern))
+           and (:afterDate::date is null or (f.due_date ${operator}= :afterDate
+             and (f.due_date <> :afterDate or (${SORT_NAME}, f.id) > (:afterName, :afterId))))
+         order by f.due_date ${direction}, sort_name, f.id limit :limit) candidate
+       order by due_date ${direction}, sort_name, candidate.id limit :limit)
+     select ${FEE_COLUMNS}, page.sort_name
+     from page join fee_records f on f.id = page.id ${FEE_JOINS}
+     order by page.due_date ${direction}, page.sort_name, page.id`,
+    {
+      ...toScopeBindings(filters),
+      listingIds,
+      statuses: listStatuses(filters.status),
+      namePattern: filters.q ? toSubstringPattern(filters.q) : null,
+      afterDate,
+      afterName,
+      afterId,
+      limit,
+    },
+  );
+};
+
+/** Sums the records that have one of `statuses`, with one row for each of `listingIds`, in order. */
+export const sumFees = (db, listingIds, statuses, filters) =>
+  queryRows(
+    db,
+    `select sums.* from unnest(:listingIds::uuid[]) with ordinality listing (id, position)
+     cross join lateral (
+       select coalesce(sum(paid_amount), 0) as collected,
+         coalesce(sum(balance) filter (where status = 'due'), 0) as due,
+         count(*) filter (where status = 'due') as due_count,
+         coalesce(sum(balance) filter (where status = 'overdue'), 0) as overdue,
+         count(*) filter (where status = 'overdue') as overdue_count
+       from fee_records f
+       where f.listing_id = listing.id and f.status = any(:statuses) and ${SCOPE_CONDITION}) sums
+     order by listing.position`,
+    { ...toScopeBindings(filters), listingIds, statuses },
+  );
+
+/** Sums the payments of each of `periods` (`{listingId, month}`), with one row for each, in order. */
+export const sumPayments = (db, periods, batchId) =>
+  queryRows(
+    db,
+    `select (
+       select coalesce(sum(c.amount), 0) from fee_credits c
+       ${batchId ? 'join fee_records f on f.id = c.fee_id and f.batch_id = :batchId' : ''}
+       where c.listing_id = period.listing_id and c.kind = 'payment' and c.reverted_at is null
+         and c.paid_at >= period.first_day
+         and c.paid_at < (period.first_day + interval '1 month')::date) as collected
+     from unnest(:listingIds::uuid[], :firstDays::date[])
+       with ordinality period (listing_id, first_day, position)
+     order by period.position`,
+    {
+      listingIds: periods.map(({ listingId }) => listingId),
+      firstDays: periods.map(({ month }) => getMonthRange(month).from),
+      ...(batchId && { batchId }),
+    },
+  );
+
+export const listLearnerFees = (db, learnerId, statuses, { afterKey, limit = null } = {}) => {
+  const [afterDate, afterId] = afterKey ?? [null, null];
+  return queryRows(
+    db,
+    `select ${FEE_COLUMNS} from fee_records f ${FEE_JOINS}
+     where s.learner_id = :learnerId and f.status = any(:statuses)
+       and (:afterDate::date is null or (f.due_date, f.id) > (:afterDate, :afterId))
+     order by f.due_date, f.id limit :limit`,
+    { learnerId, statuses, afterDate, afterId, limit },
+  );
+};
+
+export const listLearnerPayments = (db, learnerId, { afterKey, limit }) => {
+  const [afterDate, afterPosition] = afterKey ?? [null, null];
+  return queryRows(
+    db,
+    `select c.*, f.currency, f.note, s.name as student_name, b.name as batch_name
+     from fee_credits c join fee_records f on f.id = c.fee_id ${FEE_JOINS}
+     where s.learner_id = :learnerId and c.kind = 'payment' and c.reverted_at is null
+       and (:afterDate::date is null or (c.paid_at, c.position) < (:afterDate, :afterPosition))
+     order by c.paid_at desc, c.position desc limit :limit`,
+    { learnerId, afterDate, afterPosition, limit },
+  );
+};
+
+export const sumLearnerBalances = (db, learnerId) =>
+  queryRows(
+    db,
+    `select f.currency, sum(f.balance) as amount
+     from fee_records f join students s on s.id = f.student_id
+     where s.learner_id = :learnerId and f.status in ('due', 'overdue')
+     group by f.currency order by f.currency`,
+    { learnerId },
+  );

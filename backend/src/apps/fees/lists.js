@@ -1,0 +1,63 @@
+import { listStatuses } from '@chalklane/common/fees/lists';
+import { dateSchema, idSchema } from '@chalklane/common/schemas/fields';
+import { z } from 'zod';
+import { buildPage, decodeCursor, PAGE_SIZE } from '../../platform/pagination.js';
+import { listOwnedListings } from '../listings/service.js';
+import * as listQueries from './listQueries.js';
+import { toFees } from './records.js';
+import { getFeeTotals } from './totals.js';
+
+const EXPORT_PAGE_SIZE = 2000;
+
+const sortNameSchema = z.string().refine((name) => !name.includes('\0'));
+const feeKeySchema = z.tuple([dateSchema, sortNameSchema, idSchema]);
+const learnerFeeKeySchema = z.tuple([dateSchema, idSchema]);
+const paymentKeySchema = z.tuple([dateSchema, z.int()]);
+
+const getFeeSortKey = ({ dueDate, sortName, id }) => [dueDate, sortName, id];
+
+/** Returns a page of a provider's records. The first page also has the totals. */
+export const listFees = async (context, user, { cursor, pageSize = PAGE_SIZE, ...filters }) => {
+  const afterKey = decodeCursor(cursor, feeKeySchema);
+  const listings = await listOwnedListings(context, user, filters.listingId);
+  const listingIds = listings.map(({ id }) => id);
+  const [rows, totals] = await Promise.all([
+    listQueries.listFees(context.db, listingIds, filters, { afterKey, limit: pageSize + 1 }),
+    afterKey ? undefined : getFeeTotals(context, listings, filters),
+  ]);
+  return { ...buildPage(toFees(context, rows), getFeeSortKey, pageSize), totals };
+};
+
+/** Yields every record of `listings` that matches `filters`, in arrays of bounded length. */
+export async function* iterateFeePages(context, listings, filters) {
+  const listingIds = listings.map(({ id }) => id);
+  let afterKey = null;
+  do {
+    const rows = await listQueries.listFees(context.db, listingIds, filters, {
+      afterKey,
+      limit: EXPORT_PAGE_SIZE,
+    });
+    if (rows.length > 0) yield toFees(context, rows);
+    afterKey = rows.length === EXPORT_PAGE_SIZE ? getFeeSortKey(rows.at(-1)) : null;
+  } while (afterKey);
+}
+
+/** Returns a page of what a learner's students owe, oldest first, and the sum in each currency. */
+export const listLearnerFees = async (context, user, { cursor }) => {
+  const rows = await listQueries.listLearnerFees(context.db, user.id, listStatuses('unpaid'), {
+    afterKey: decodeCursor(cursor, learnerFeeKeySchema),
+    limit: PAGE_SIZE + 1,
+  });
+  return {
+    ...buildPage(toFees(context, rows), ({ dueDate, id }) => [dueDate, id]),
+    balances: await listQueries.sumLearnerBalances(context.db, user.id),
+  };
+};
+
+export const listLearnerPayments = async ({ db }, user, { cursor }) => {
+  const rows = await listQueries.listLearnerPayments(db, user.id, {
+    afterKey: decodeCursor(cursor, paymentKeySchema),
+    limit: PAGE_SIZE + 1,
+  });
+  return buildPage(rows, ({ paidAt, position }) => [paidAt, position]);
+};

@@ -1,0 +1,29 @@
+/** Deletion needs no step here: fee records cascade from a provider's batches, and stay otherwise. */
+import { FEE_STATUSES } from '@chalklane/common/fees/record';
+import { feeSchema } from '@chalklane/common/schemas/fees';
+import { listOwnedListings } from '../listings/service.js';
+import * as listQueries from './listQueries.js';
+import { iterateFeePages } from './lists.js';
+import { listMonthlyFees } from './monthlyFees.js';
+import * as queries from './queries.js';
+import { toFees } from './records.js';
+
+// The schema removes the columns that the API does not return.
+const toExportedFee = (fee) => feeSchema.parse(fee);
+
+export const exportPersonalData = async (context, user) => {
+  if (user.role !== 'provider') {
+    const rows = await listQueries.listLearnerFees(context.db, user.id, FEE_STATUSES);
+    return { feeRecords: toFees(context, rows).map(toExportedFee) };
+  }
+  const feeRecords = [];
+  for await (const fees of iterateFeePages(context, await listOwnedListings(context, user), {})) {
+    feeRecords.push(...fees.map(toExportedFee));
+  }
+  return { feeRecords, monthlyFees: await listMonthlyFees(context, user) };
+};
+
+export const countPersonalData = async ({ db }, user) => {
+  if (user.role !== 'provider') return [];
+  return [{ count: await queries.countOwnedFees(db, user.id), singular: 'fee record' }];
+};
