@@ -4,12 +4,14 @@ import { useEffect, useState } from 'react';
 import { useAuth } from '../context/AuthContext';
 import { prefetchBatchData } from '../hooks/batches';
 import { attendanceKeys, prefetchAttendanceData } from './attendanceCache';
+import { prefetchFeeData } from './feeCache';
 
 /** Each is `(queryClient) => Promise`, and caches one domain's provider data in a few calls. */
 const PREFETCHERS = [
   // Registers come first, in case the signal lasts only a moment.
   prefetchAttendanceData,
   prefetchBatchData,
+  prefetchFeeData,
 ];
 
 const PREFETCH_INTERVAL_MS = 5 * MINUTE_MS;

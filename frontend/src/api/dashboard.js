@@ -1,0 +1,3 @@
+import { client } from './client';
+
+export const getDashboard = (listingId) => client.get('/dashboard', { params: { listingId } });

@@ -1,0 +1,66 @@
+import { getHeadlineAmount } from '@chalklane/common/fees/format';
+import { formatMoney } from '@chalklane/common/money';
+import { joinCaption } from '@chalklane/common/text';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { spacing, TOUCH_TARGET } from '../../styles/theme';
+import { Avatar, Button, Card, Column, Row, Text, Touchable } from '../ui';
+import { FeeBadges } from './FeeBadges';
+
+/** A record in a list. With `onPay`, an unpaid one offers "Mark paid". */
+export const FeeCard = ({ fee, showsStudent = true, onPay }) => {
+  const navigation = useNavigation();
+  const amount = getHeadlineAmount(fee);
+  return (
+    <Card isPadded={false}>
+      <Touchable onPress={() => navigation.push('Fee', { feeId: fee.id })}>
+        <Row gap="md" align="flex-start" style={styles.summary}>
+          {showsStudent && <Avatar name={fee.studentName} />}
+          <Column fill>
+            <Row justify="space-between" align="flex-start">
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {showsStudent ? fee.studentName : (fee.note ?? 'Fee')}
+              </Text>
+              <Text variant="bodyStrong" style={styles.amount}>
+                {formatMoney(amount, fee.currency)}
+              </Text>
+            </Row>
+            <Row justify="space-between" align="flex-start">
+              <Text variant="small" color="muted" numberOfLines={2}>
+                {joinCaption([showsStudent && fee.note, fee.batchName])}
+              </Text>
+              {amount !== fee.amount && (
+                <Text variant="small" color="muted" style={styles.amount}>
+                  of {formatMoney(fee.amount, fee.currency)}
+                </Text>
+              )}
+            </Row>
+          </Column>
+        </Row>
+      </Touchable>
+      <Row gap="xs" style={styles.footer}>
+        <FeeBadges fill fee={fee} />
+        {onPay && fee.balance > 0 && (
+          <Button
+            variant="text"
+            size="small"
+            title="Mark paid"
+            aria-label={`Mark paid: ${fee.studentName}`}
+            onPress={() => onPay(fee)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  amount: { flexShrink: 0 },
+  footer: {
+    minHeight: TOUCH_TARGET + spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+});

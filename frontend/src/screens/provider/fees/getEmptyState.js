@@ -1,0 +1,50 @@
+const EMPTY_TITLES = {
+  unpaid: 'Nothing to collect',
+  overdue: 'Nothing is overdue',
+  due: 'Nothing is due',
+  paid: 'No paid fees yet',
+  waived: 'No waived fees',
+};
+
+/** Returns the EmptyState props of a fee list that has no record for `filters`. */
+export const getEmptyState = (filters, { hasBatches, onAddBatch, onAddDue, onOpenMonthlyFees }) => {
+  const title = EMPTY_TITLES[filters.status] ?? 'No fees yet';
+  if (filters.q || filters.month) {
+    return {
+      icon: 'search-outline',
+      tone: 'muted',
+      title: 'No fees match',
+      message: `Try another ${filters.q ? 'name' : 'month'}, or another status above.`,
+    };
+  }
+  if (!hasBatches) {
+    return {
+      icon: 'wallet-outline',
+      title: 'Keep track of fees',
+      message: 'Add a batch and its students first. Then you can record what each one owes.',
+      action: { title: 'Go to Batches', onPress: onAddBatch },
+    };
+  }
+  if (filters.status === 'overdue') {
+    return {
+      icon: 'checkmark-done-outline',
+      tone: 'success',
+      title,
+      message: 'A fee shows here from the day after its due date.',
+    };
+  }
+  if (['paid', 'waived'].includes(filters.status)) {
+    return {
+      icon: 'receipt-outline',
+      title,
+      message: 'Open an unpaid fee to mark it paid or waive it.',
+    };
+  }
+  return {
+    icon: 'wallet-outline',
+    title,
+    message: 'With a monthly fee, each student’s dues are raised by themselves.',
+    action: { title: 'Monthly fees', icon: 'repeat-outline', onPress: onOpenMonthlyFees },
+    secondaryAction: { title: 'Add a one-time due', onPress: onAddDue },
+  };
+};

@@ -1,0 +1,110 @@
+import { formatMonth, getDateAtOffset, getMonth } from '@chalklane/common/dates';
+import { monthlyFeeSettingsSchema } from '@chalklane/common/schemas/fees';
+import { AmountField, FormScreen, NumberField, useSchemaForm } from '../../../components/forms';
+import { QueryScreen } from '../../../components/layout';
+import { Button, Notice } from '../../../components/ui';
+import { useConfirm } from '../../../context/DialogContext';
+import { useListingScope } from '../../../context/ListingScopeContext';
+import { useToast } from '../../../context/ToastContext';
+import { useBatches, useRoster } from '../../../hooks/batches';
+import { useMonthlyFees } from '../../../hooks/fees';
+import { useSetMonthlyFee } from '../../../hooks/feeWrites';
+import { OverridesField } from './OverridesField';
+
+const TITLE = 'Monthly fee';
+const DEFAULT_SETTINGS = { amount: null, dueDay: 10, overrides: [] };
+
+const STOP_DIALOG = {
+  title: 'Stop the monthly fee?',
+  message: 'No more dues are raised for this batch. Those already raised stay.',
+  confirmLabel: 'Stop',
+  isDestructive: true,
+};
+
+const ScheduleNotice = ({ listing, isRunning }) => {
+  const monthText = formatMonth(getMonth(getDateAtOffset(listing.utcOffsetMinutes)));
+  return (
+    <Notice
+      icon="repeat-outline"
+      message={
+        isRunning
+          ? 'Each student gets a due on the 1st of every month. Changes here leave the dues already raised as they are.'
+          : `Each student gets a due for ${monthText} now, and then one on the 1st of every month. Earlier months are not billed.`
+      }
+    />
+  );
+};
+
+const MonthlyFeeForm = ({ batch, listing, roster, monthlyFee, navigation }) => {
+  const { amount, dueDay, overrides } = monthlyFee ?? DEFAULT_SETTINGS;
+  const form = useSchemaForm(monthlyFeeSettingsSchema, { amount, dueDay, overrides });
+  const setMonthlyFee = useSetMonthlyFee();
+  const confirmAction = useConfirm();
+  const { showToast, showError } = useToast();
+
+  const saveMonthlyFee = async (settings) => {
+    if (batch.archived) throw new Error('Restore this batch before you set its monthly fee');
+    await setMonthlyFee(batch, { ...settings, currency: listing.currency });
+    showToast(monthlyFee ? 'Monthly fee saved' : 'Monthly fee started');
+    navigation.goBack();
+  };
+
+  const stopMonthlyFee = async () => {
+    if (!(await confirmAction(STOP_DIALOG))) return;
+    await setMonthlyFee(batch, null).then(() => showToast('Monthly fee stopped'), showError);
+  };
+
+  return (
+    <FormScreen
+      title={TITLE}
+      subtitle={batch.name}
+      form={form}
+      submitLabel={monthlyFee ? 'Save' : 'Start monthly fee'}
+      onSubmit={saveMonthlyFee}
+    >
+      <ScheduleNotice listing={listing} isRunning={Boolean(monthlyFee)} />
+      <AmountField form={form} name="amount" label="Fee per month" currency={listing.currency} />
+      <NumberField
+        form={form}
+        name="dueDay"
+        label="Due on day"
+        hint="1 to 31. In a shorter month, it is due on the last day."
+        maxLength={2}
+      />
+      <OverridesField form={form} roster={roster} currency={listing.currency} />
+      {monthlyFee && (
+        <Button variant="dangerText" title="Stop the monthly fee" onPress={stopMonthlyFee} />
+      )}
+    </FormScreen>
+  );
+};
+
+export const MonthlyFeeScreen = ({ navigation, route }) => {
+  const { batchId } = route.params;
+  const { listingsQuery, listings } = useListingScope();
+  const rosterQuery = useRoster(batchId);
+  const batchesQuery = useBatches();
+  const monthlyFeesQuery = useMonthlyFees();
+  const batch = batchesQuery.data?.items.find(({ id }) => id === batchId);
+  const listing = listings.find(({ id }) => id === batch?.listingId);
+  const pendingQuery = [
+    rosterQuery,
+    monthlyFeesQuery,
+    { ...batchesQuery, data: batch },
+    { ...listingsQuery, data: listing },
+  ].find(({ data }) => !data);
+
+  return (
+    <QueryScreen title={TITLE} query={pendingQuery ?? rosterQuery}>
+      {({ items: roster }) => (
+        <MonthlyFeeForm
+          batch={batch}
+          listing={listing}
+          roster={roster}
+          monthlyFee={monthlyFeesQuery.data.items.find((item) => item.batchId === batchId)}
+          navigation={navigation}
+        />
+      )}
+    </QueryScreen>
+  );
+};
