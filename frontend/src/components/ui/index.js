@@ -13,6 +13,7 @@ export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
+export { QrCode } from './QrCode';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Spinner } from './Spinner';
