@@ -1,4 +1,5 @@
-import { formatCount } from './text.js';
+import { formatDays, formatTimeRange } from './dates.js';
+import { formatCount, joinCaption } from './text.js';
 
 export const countFreeSeats = ({ capacity, activeCount }) => capacity - activeCount;
 
@@ -28,3 +29,11 @@ export const parseStudentSearch = (text) => {
 
 /** Leaving frees the seat at once, so the last day is `today` at most, unless `joinedAt` is later. */
 export const getLatestLeavingDate = (joinedAt, today) => (joinedAt > today ? joinedAt : today);
+
+/** "Mon, Wed, Fri · 4:30 – 6:00 pm" */
+export const describeSchedule = ({ days, start, end }) =>
+  joinCaption([formatDays(days), formatTimeRange(start, end)]);
+
+/** "Full" or "3 seats free" */
+export const describeFreeSeats = (batch) =>
+  countFreeSeats(batch) > 0 ? `${formatCount(countFreeSeats(batch), 'seat')} free` : 'Full';

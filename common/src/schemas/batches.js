@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, dayOfWeekSchema, idSchema, timeSchema } from './fields.js';
 
-const MAX_CAPACITY = 500;
+export const MAX_CAPACITY = 500;
 
 const batchFieldsSchema = z.object({
   name: createTextSchema({ min: 1, max: 80, requiredMessage: 'Enter a name for the batch' }),
@@ -78,12 +78,12 @@ export const enrolmentChangesSchema = z
 
 const batchChoiceSchema = z.uuid('Choose a batch').toLowerCase();
 
-export const transferSchema = z.object({
+export const placementSchema = z.object({
   batchId: batchChoiceSchema,
   joinedAt: dateSchema.optional(),
 });
 
-export const leadConversionSchema = transferSchema.extend({
+export const leadConversionSchema = placementSchema.extend({
   studentName: studentNameSchema.optional(),
 });
 

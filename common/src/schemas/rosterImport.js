@@ -43,4 +43,5 @@ export const importResultSchema = z.object({
   sheetIndex: z.int(),
   dateOrder: dateOrderSchema.nullable().describe('null if the file contradicts the default'),
   hasAmbiguousDates: z.boolean(),
+  hasUndatedRows: z.boolean(),
 });

@@ -5,6 +5,7 @@ import { idSchema, pageQuerySchema, timestampSchema } from './fields.js';
 
 export const studentQuerySchema = pageQuerySchema.extend({
   listingId: idSchema.optional(),
+  learnerId: idSchema.optional(),
   q: z.string().max(100).default(''),
   filter: z.enum(['all', 'current', 'unlinked', 'former']).default('all'),
 });

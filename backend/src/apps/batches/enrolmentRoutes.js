@@ -1,8 +1,9 @@
 import {
   enrolmentChangesSchema,
   enrolmentSchema,
+  leadConversionSchema,
   newEnrolmentSchema,
-  transferSchema,
+  placementSchema,
 } from '@chalklane/common/schemas/batches';
 import {
   createPageSchema,
@@ -19,6 +20,7 @@ import {
   transferEnrolment,
   updateEnrolment,
 } from './enrolments.js';
+import { convertLead } from './leadConversion.js';
 import { getRosterEntry, listRoster, listRosters } from './rosters.js';
 
 const roles = ['provider'];
@@ -68,8 +70,15 @@ export const enrolmentRoutes = [
     ...enrolmentCreation,
     url: '/enrolments/:id/transfer',
     summary: 'End an enrolment and start one in another batch',
-    body: transferSchema,
+    body: placementSchema,
     write: (context, { user, params, body }) => transferEnrolment(context, user, params.id, body),
+  },
+  {
+    ...enrolmentCreation,
+    url: '/leads/:id/convert',
+    summary: 'Convert a lead to a student of a batch',
+    body: leadConversionSchema,
+    write: (context, { user, params, body }) => convertLead(context, user, params.id, body),
   },
   {
     method: 'PATCH',

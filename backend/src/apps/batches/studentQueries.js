@@ -33,7 +33,7 @@ export const findOwnedStudent = (db, ownerId, id) =>
   );
 
 /** `after` is the `[name, id]` of the previous page's last row, or null. */
-export const listStudents = (db, { listingIds, filter, words, digits, after, limit }) =>
+export const listStudents = (db, { listingIds, learnerId, filter, words, digits, after, limit }) =>
   queryRows(
     db,
     `select s.*, array(select b.name from ${CURRENT_BATCHES} order by b.name) as batch_names
@@ -42,6 +42,7 @@ export const listStudents = (db, { listingIds, filter, words, digits, after, lim
        from students s ${SHARED_PHONE_JOIN}
        where s.listing_id = any(:listingIds) and ${FILTER_CONDITIONS[filter]}
          and (s.name ilike all(:namePatterns) or strpos(${VISIBLE_PHONE}, :digits) > 0)
+         ${learnerId ? 'and s.learner_id = :learnerId' : ''}
          ${after ? 'and (lower(s.name), s.id) > (lower(:afterName), :afterId)' : ''}
        order by lower(s.name), s.id limit :limit
      ) s
@@ -51,6 +52,7 @@ export const listStudents = (db, { listingIds, filter, words, digits, after, lim
       namePatterns: words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
       digits,
       limit,
+      ...(learnerId && { learnerId }),
       ...(after && { afterName: after[0], afterId: after[1] }),
     },
   );

@@ -34,11 +34,12 @@ export const findOrCreateStudent = async (context, { listingId, name, phone }) =
   return findByName(candidates, name) ?? createStudent(context, { listingId, name, phone });
 };
 
-export const listStudents = async (context, user, { listingId, q, filter, cursor }) => {
+export const listStudents = async (context, user, { listingId, learnerId, q, filter, cursor }) => {
   const listings = await listOwnedListings(context, user, listingId);
   const students = await queries.listStudents(context.db, {
     ...parseStudentSearch(q),
     listingIds: listings.map(({ id }) => id),
+    learnerId,
     filter,
     after: decodeCursor(cursor, cursorKeySchema),
     limit: STUDENT_PAGE_SIZE + 1,

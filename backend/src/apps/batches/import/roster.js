@@ -112,5 +112,6 @@ export const parseRoster = async (bytes, options) => {
     sheetIndex,
     dateOrder,
     hasAmbiguousDates: dateReadings.some(isAmbiguousDate),
+    hasUndatedRows: rows.some(({ outcome, joinedAt }) => !outcome && !joinedAt),
   };
 };
