@@ -1,0 +1,3 @@
+import { notifyUpdateRecipients } from './service.js';
+
+export const jobs = [{ name: 'notifyUpdateRecipients', run: notifyUpdateRecipients }];
