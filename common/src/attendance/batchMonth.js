@@ -13,12 +13,15 @@ export const listMonthDates = (month) => {
   return listDates(from, to);
 };
 
+const isEnrolledDuring = ({ joinedAt, leftAt }, { from, to }) =>
+  joinedAt <= to && (leftAt === null || leftAt >= from);
+
 /** Lists the enrolments that overlap `range` or have a mark in it. */
-export const listEnrolmentsInRange = ({ enrolments }, { from, to }) =>
+export const listEnrolmentsInRange = ({ enrolments }, range) =>
   enrolments.filter(
-    ({ joinedAt, leftAt, marks }) =>
-      (joinedAt <= to && (leftAt === null || leftAt >= from)) ||
-      Object.keys(marks).some((date) => from <= date && date <= to),
+    (enrolment) =>
+      isEnrolledDuring(enrolment, range) ||
+      Object.keys(enrolment.marks).some((date) => range.from <= date && date <= range.to),
   );
 
 /** Lists the register of `date`: those enrolled on that day, and anyone else with a stored mark. */
@@ -97,11 +100,13 @@ export const deriveLaterMonth = (batchMonth, month) => ({
   enrolments: batchMonth.enrolments.map((enrolment) => ({ ...enrolment, marks: {}, notes: {} })),
 });
 
-/** Narrows `batchMonth` to one enrolment, without the leave of any other student. */
-export const selectEnrolment = (batchMonth, { enrolmentId, studentId }) => ({
+/** Narrows `batchMonth` to one of its enrolments, and to the calendar entries that concern that one. */
+export const selectEnrolment = (batchMonth, enrolment) => ({
   ...batchMonth,
-  enrolments: batchMonth.enrolments.filter((enrolment) => enrolment.enrolmentId === enrolmentId),
-  calendarEntries: batchMonth.calendarEntries.filter(
-    (entry) => entry.kind !== 'leave' || entry.studentId === studentId,
+  enrolments: [enrolment],
+  calendarEntries: batchMonth.calendarEntries.filter((entry) =>
+    entry.kind === 'leave'
+      ? entry.studentId === enrolment.studentId
+      : isEnrolledDuring(enrolment, entry),
   ),
 });

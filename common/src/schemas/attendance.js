@@ -17,7 +17,7 @@ const MAX_RANGE_DAYS = 366;
 const markSchema = z.enum(MARKS);
 const noteSchema = createTextSchema({ max: MAX_NOTE_LENGTH });
 
-export const markNoteSchema = z.object({ note: noteSchema });
+export const markNoteSchema = z.object({ mark: z.enum(MARKS, 'Choose a mark'), note: noteSchema });
 
 export const registerQuerySchema = z.object({ batchId: idSchema, date: dateSchema });
 

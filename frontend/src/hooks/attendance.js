@@ -3,7 +3,6 @@ import { getDateAtOffset, getMonth, getMonthRange } from '@chalklane/common/date
 import { truncateText } from '@chalklane/common/text';
 import { useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
-import * as attendanceApi from '../api/attendance';
 import { useAuth } from '../context/AuthContext';
 import { useListingScope } from '../context/ListingScopeContext';
 import { useOutbox, useOutboxEntries } from '../context/OutboxContext';
@@ -165,6 +164,3 @@ export const useShareRegister = () => {
     });
   return { shareRegister, isPending };
 };
-
-export const useMyClasses = () =>
-  useQuery({ queryKey: ['myClasses'], queryFn: attendanceApi.listMyClasses });

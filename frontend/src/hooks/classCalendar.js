@@ -6,7 +6,14 @@ import { useToast } from '../context/ToastContext';
 import { attendanceKeys } from '../offline/attendanceCache';
 import { useInvalidatingMutation } from './queryHelpers';
 
-const AFFECTED_KEYS = [attendanceKeys.all, ['dashboard']];
+const AFFECTED_KEYS = [attendanceKeys.all, ['dashboard'], ['batches'], ['students']];
+
+const ADDED_TOASTS = {
+  holiday: 'Holiday added',
+  leave: 'Leave added',
+  cancellation: 'Class cancelled',
+  extra: 'Extra class added',
+};
 
 const STUDENTS_TOLD = 'Students who use the app are told, unless the day has passed.';
 
@@ -43,8 +50,9 @@ export const useHolidays = (listingId) =>
     queryFn: () => attendanceApi.listHolidays(listingId),
   });
 
-/** A mutation that adds a calendar entry. If it covers stored marks, it asks whether to clear them. */
-export const useCreateCalendarEntry = () => {
+/** Returns `addEntry(entry)`. If the entry covers stored marks, it asks whether to clear them. */
+export const useAddCalendarEntry = () => {
+  const { showToast } = useToast();
   const confirmAction = useConfirm();
   const createEntry = async (entry) => {
     try {
@@ -61,7 +69,11 @@ export const useCreateCalendarEntry = () => {
       return attendanceApi.createCalendarEntry({ ...entry, clearMarks });
     }
   };
-  return useInvalidatingMutation(createEntry, AFFECTED_KEYS);
+  const creation = useInvalidatingMutation(createEntry, AFFECTED_KEYS);
+  return async (entry) => {
+    await creation.mutateAsync(entry);
+    showToast(ADDED_TOASTS[entry.kind]);
+  };
 };
 
 /** Returns `removeEntry(entry)`, which asks first and reports the outcome in a toast. */

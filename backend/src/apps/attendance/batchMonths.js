@@ -1,6 +1,7 @@
 import { selectEnrolment } from '@chalklane/common/attendance/batchMonth';
 import { getMonthRange, shiftDate } from '@chalklane/common/dates';
 import { idSchema } from '@chalklane/common/schemas/fields';
+import { requireFound } from '../../platform/errors.js';
 import { buildPage, decodeCursor } from '../../platform/pagination.js';
 import { listEnrolmentMarks } from './markQueries.js';
 import { listSchedulePage } from './scheduleQueries.js';
@@ -62,6 +63,6 @@ const removePrivateNotes = (batchMonth) => ({
 export const getEnrolmentMonth = async (context, user, enrolmentId, month) => {
   const enrolment = await getVisibleEnrolment(context, user, enrolmentId);
   const [batchMonth] = await buildBatchMonths(context, [enrolment], month, enrolmentId);
-  const enrolmentMonth = selectEnrolment(batchMonth, enrolment);
+  const enrolmentMonth = selectEnrolment(batchMonth, requireFound(batchMonth.enrolments[0]));
   return enrolment.ownerId === user.id ? enrolmentMonth : removePrivateNotes(enrolmentMonth);
 };

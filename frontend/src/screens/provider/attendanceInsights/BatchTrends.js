@@ -1,0 +1,50 @@
+import { formatPercent } from '@chalklane/common/attendance/marks';
+import { formatShortMonth } from '@chalklane/common/dates';
+import { useNavigation } from '@react-navigation/native';
+import { BarChart } from '../../../components/charts/BarChart';
+import { List } from '../../../components/lists/List';
+import { Card, Icon, Row, Text } from '../../../components/ui';
+import { useBatchTrends } from '../../../hooks/attendanceReports';
+
+const TrendCard = ({ trend: { batchId, batchName, months } }) => {
+  const navigation = useNavigation();
+  const bars = months.map(({ month, percent }) => ({
+    label: formatShortMonth(month),
+    value: percent,
+    valueLabel: formatPercent(percent),
+  }));
+  return (
+    <Card onPress={() => navigation.navigate('MonthRegister', { batchId })}>
+      <Row justify="space-between">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {batchName}
+        </Text>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+      {months.some(({ percent }) => percent !== null) ? (
+        <BarChart title="Attendance by month" bars={bars} maxValue={100} />
+      ) : (
+        <Text variant="small" color="muted">
+          No attendance in the last six months
+        </Text>
+      )}
+    </Card>
+  );
+};
+
+export const BatchTrends = ({ listingId }) => {
+  const navigation = useNavigation();
+  return (
+    <List
+      query={useBatchTrends(listingId)}
+      keyExtractor={({ batchId }) => batchId}
+      renderItem={({ item }) => <TrendCard trend={item} />}
+      empty={{
+        icon: 'stats-chart-outline',
+        title: 'No trends yet',
+        message: 'Add a batch and take its register to see its attendance month by month.',
+        action: { title: 'Add a batch', onPress: () => navigation.navigate('BatchEditor') },
+      }}
+    />
+  );
+};

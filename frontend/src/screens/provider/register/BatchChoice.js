@@ -1,0 +1,77 @@
+import { formatDays, formatTimeRange } from '@chalklane/common/dates';
+import { joinCaption } from '@chalklane/common/text';
+import { useNavigation } from '@react-navigation/native';
+import { SessionList } from '../../../components/attendance/TodaySessions';
+import { Screen } from '../../../components/layout';
+import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
+import { List } from '../../../components/lists/List';
+import { Card, IconButton, ListRow, Section } from '../../../components/ui';
+import { useListingScope } from '../../../context/ListingScopeContext';
+import { useTodaySessions } from '../../../hooks/attendance';
+import { useBatches } from '../../../hooks/batches';
+
+/** The Attendance screen without a batch: today's classes, then every batch. */
+export const BatchChoice = () => {
+  const navigation = useNavigation();
+  const { listingId } = useListingScope();
+  const query = useBatches();
+  const sessions = useTodaySessions();
+  const batches = (query.data?.items ?? []).filter(
+    (batch) => !batch.archived && (!listingId || batch.listingId === listingId),
+  );
+
+  const renderBatch = ({ item: batch }) => (
+    <Card isPadded={false}>
+      <ListRow
+        title={batch.name}
+        subtitle={joinCaption([formatDays(batch.days), formatTimeRange(batch.start, batch.end)])}
+        onPress={() => navigation.push('Attendance', { batchId: batch.id })}
+      />
+    </Card>
+  );
+
+  return (
+    <Screen
+      title="Attendance"
+      actions={
+        <>
+          <IconButton
+            icon="sunny-outline"
+            label="Holidays"
+            onPress={() => navigation.navigate('Holidays')}
+          />
+          <IconButton
+            icon="stats-chart-outline"
+            label="Attendance overview"
+            onPress={() => navigation.navigate('AttendanceInsights')}
+          />
+        </>
+      }
+    >
+      <ListingSwitcher allowsAll />
+      <List
+        query={query}
+        items={batches}
+        renderItem={renderBatch}
+        header={
+          batches.length > 0 && (
+            <>
+              {sessions && (
+                <Section title="Today’s classes">
+                  <SessionList sessions={sessions} />
+                </Section>
+              )}
+              <Section title="All batches" />
+            </>
+          )
+        }
+        empty={{
+          icon: 'people-outline',
+          title: 'No batches yet',
+          message: 'Add a batch and its students, and take its register here.',
+          action: { title: 'Add a batch', onPress: () => navigation.navigate('BatchEditor') },
+        }}
+      />
+    </Screen>
+  );
+};

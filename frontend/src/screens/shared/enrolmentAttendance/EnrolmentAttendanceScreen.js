@@ -1,0 +1,106 @@
+import { getEnrolmentDayStatus } from '@chalklane/common/attendance/batchMonth';
+import { formatDateWithYear, formatDays, formatTimeRange, getMonth } from '@chalklane/common/dates';
+import { joinCaption } from '@chalklane/common/text';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AttendanceProgress } from '../../../components/attendance/AttendanceProgress';
+import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
+import { MonthSwitcher } from '../../../components/calendar/MonthSwitcher';
+import { QueryScreen, QueryView, Screen, ScrollBody } from '../../../components/layout';
+import { Button, Card, IconButton, Text } from '../../../components/ui';
+import { useAuth } from '../../../context/AuthContext';
+import { useEnrolmentMonth, useQueuedTotals } from '../../../hooks/attendance';
+import { spacing } from '../../../styles/theme';
+import { LeaveSheet } from './LeaveSheet';
+import { MonthDetails } from './MonthDetails';
+
+const SummaryCard = ({ batch: { days, start, end }, enrolment }) => {
+  const { enrolmentId, joinedAt, leftAt } = enrolment;
+  const totals = useQueuedTotals().get(enrolmentId) ?? enrolment;
+  return (
+    <Card>
+      <AttendanceProgress totals={totals} variant="title" />
+      <Text variant="caption" color="muted">
+        {joinCaption([
+          formatDays(days),
+          formatTimeRange(start, end),
+          leftAt ? `Until ${formatDateWithYear(leftAt)}` : `From ${formatDateWithYear(joinedAt)}`,
+        ])}
+      </Text>
+    </Card>
+  );
+};
+
+/** `batch` is the current BatchMonth of the one enrolment. */
+const EnrolmentAttendance = ({ batch }) => {
+  const navigation = useNavigation();
+  const isProvider = useAuth().user.role === 'provider';
+  const [enrolment] = batch.enrolments;
+  const { enrolmentId, studentId, leftAt } = enrolment;
+  const [month, setMonth] = useState(
+    leftAt && getMonth(leftAt) < batch.month ? getMonth(leftAt) : batch.month,
+  );
+  const [isLeaveOpen, setIsLeaveOpen] = useState(false);
+  const { query, today } = useEnrolmentMonth(enrolmentId, month);
+
+  const openRegister = (date) =>
+    navigation.navigate('Attendance', { batchId: batch.batchId, date }, { pop: true });
+  const openStudent = () => navigation.navigate('Student', { studentId }, { pop: true });
+
+  return (
+    <Screen
+      title={enrolment.studentName}
+      subtitle={joinCaption([batch.batchName, !isProvider && batch.listingName])}
+      actions={
+        isProvider && (
+          <IconButton icon="person-outline" label="Student’s page" onPress={openStudent} />
+        )
+      }
+      footer={
+        isProvider && (
+          <Button
+            variant="secondary"
+            icon="add"
+            title="Add leave"
+            onPress={() => setIsLeaveOpen(true)}
+          />
+        )
+      }
+    >
+      <ScrollBody query={query} gap="md">
+        <SummaryCard batch={batch} enrolment={enrolment} />
+        <Card isPadded={false} style={styles.calendar}>
+          <MonthSwitcher month={month} onChange={setMonth} />
+          <QueryView query={query}>
+            {(batchMonth) => (
+              <MonthCalendar
+                month={month}
+                today={today}
+                getStatus={(date) =>
+                  getEnrolmentDayStatus(batchMonth, batchMonth.enrolments[0], date, today)
+                }
+                onSelect={isProvider ? openRegister : undefined}
+              />
+            )}
+          </QueryView>
+        </Card>
+        {query.data && <MonthDetails batchMonth={query.data} canRemoveLeave={isProvider} />}
+      </ScrollBody>
+      {isLeaveOpen && (
+        <LeaveSheet enrolment={enrolment} today={today} onClose={() => setIsLeaveOpen(false)} />
+      )}
+    </Screen>
+  );
+};
+
+export const EnrolmentAttendanceScreen = ({ route }) => {
+  const { enrolmentId } = route.params;
+  return (
+    <QueryScreen title="Attendance" query={useEnrolmentMonth(enrolmentId).query}>
+      {(batch) => <EnrolmentAttendance key={enrolmentId} batch={batch} />}
+    </QueryScreen>
+  );
+};
+
+const styles = StyleSheet.create({ calendar: { padding: spacing.sm, paddingBottom: spacing.lg } });
