@@ -1,5 +1,4 @@
 import formbody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -9,6 +8,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { authenticateRequest } from './apps/accounts/service.js';
 import { attachSocketHub } from './apps/realtime/service.js';
 import { loadRoutes } from './domains.js';
@@ -23,6 +23,13 @@ const openapi = {
   info: { title: 'Chalklane API', version: '1.0.0' },
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
 };
+
+// Built once. @fastify/helmet parses these options again for every request.
+const setSecurityHeaders = helmet({
+  // Chat apps and the app itself load listing photos from another origin.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  contentSecurityPolicy: { directives: { scriptSrc: ["'none'"], upgradeInsecureRequests: null } },
+});
 
 /**
  * Builds the HTTP server from the services in `context`. The caller starts and closes it.
@@ -43,13 +50,11 @@ export const buildServer = async (context, { plugins = [] } = {}) => {
     throw new NotFoundError();
   });
   server.decorateRequest('user', null);
+  server.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   server.addHook('preValidation', guardInput);
 
-  await server.register(helmet, {
-    // Chat apps and the app itself load listing photos from another origin.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: { directives: { scriptSrc: ["'none'"], upgradeInsecureRequests: null } },
-  });
   await server.register(formbody);
   await server.register(multipart, { limits: { files: 1, fields: 10 } });
   await server.register(websocket, { options: { maxPayload: 1024, closeTimeout: 2000 } });
