@@ -3,9 +3,12 @@ export const up = (db) =>
     -- One row per published listing. "terms" and "cell" locate its rows in search_entries.
     create table search_cards (
       listing_id uuid primary key,
+      cover_id uuid,
+      lat double precision not null,
+      lng double precision not null,
       cell integer not null,
-      card json not null,
-      terms text[] collate "C" not null
+      card_json text not null,
+      terms integer[] not null
     );
 
     -- One row per published listing and term, with every value that a search filters or sorts on.
@@ -20,7 +23,7 @@ export const up = (db) =>
       travel_squared_chord double precision not null,
       cell integer not null,
       zone integer not null,
-      term text collate "C" not null,
+      term integer not null,
       facets bit varying not null,
       offering_facets bit varying[],
       plan_keys bigint[] not null,
@@ -30,9 +33,9 @@ export const up = (db) =>
     create index search_entries_by_cell on search_entries (term, cell) include (x, y, z, listing_id,
       fee_key, rating_key, travel_squared_chord, facets, plan_keys, offering_facets, name_text);
     create index search_entries_by_fee on search_entries (zone, fee_key, listing_id)
-      include (x, y, z, travel_squared_chord, facets, offering_facets) where term = '*';
+      include (x, y, z, travel_squared_chord, facets, offering_facets) where term = 0;
     create index search_entries_by_rating on search_entries (zone, rating_key, listing_id)
-      include (x, y, z, fee_key, travel_squared_chord, facets, offering_facets) where term = '*';
+      include (x, y, z, fee_key, travel_squared_chord, facets, offering_facets) where term = 0;
 
     create table search_index_versions (fingerprint text primary key);
   `);

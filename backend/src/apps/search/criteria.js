@@ -16,15 +16,14 @@ import { MAX_AMOUNT } from '@chalklane/common/money';
 import { FILTER_NAMES } from '@chalklane/common/search/filters';
 import { parseSearchQuery } from '@chalklane/common/search/parseQuery';
 import { splitWords } from '@chalklane/common/search/words';
-import { isGenericName, WORD_PREFIX_LENGTH } from './terms.js';
+import { canMatchAsPrefix, isGenericName } from './terms.js';
 
 // Unicode decomposition can multiply a name's length, and an index row holds 2,704 bytes.
 const MAX_NAME_TEXT_LENGTH = 240;
 
 export const createAlternative = (filters, words) => {
   if (words.length === 0) return { filters, words, nameMatch: null };
-  const hasIndexedPrefix = words.some((word) => [...word].length >= WORD_PREFIX_LENGTH);
-  return { filters, words, nameMatch: hasIndexedPrefix ? 'prefixes' : 'wholeWords' };
+  return { filters, words, nameMatch: words.some(canMatchAsPrefix) ? 'prefixes' : 'wholeWords' };
 };
 
 /** Returns the stored form of a name, which `listNamePatterns` matches. */

@@ -1,5 +1,4 @@
 import { GRADES } from '@chalklane/common/catalogue';
-import { summarizeListing } from '@chalklane/common/listings/format';
 import {
   groupOfferings,
   listAllOfferings,
@@ -8,6 +7,7 @@ import {
 import { MAX_RADIUS_KM } from '@chalklane/common/schemas/search';
 import { SUBJECT_GROUPS } from '@chalklane/common/search/filters';
 import { splitWords } from '@chalklane/common/search/words';
+import { createCardJson } from './cards.js';
 import { toNameText } from './criteria.js';
 import { encodeFacets } from './facets.js';
 import { toSquaredChord, toUnitVector } from './geometry.js';
@@ -17,28 +17,6 @@ import { listTerms } from './terms.js';
 
 /** Increase this with any change to what is stored; the index is then rebuilt at the next start. */
 export const DOCUMENT_VERSION = 1;
-
-const createStoredCard = (listing) => ({
-  id: listing.id,
-  name: listing.name,
-  type: listing.type,
-  category: listing.category,
-  summary: summarizeListing(listing),
-  locality: listing.locality,
-  lat: listing.lat,
-  lng: listing.lng,
-  locationApproximate: listing.locationApproximate,
-  coverId: listing.coverId,
-  feeFrom: listing.feeFrom,
-  feePeriod: listing.feePeriod,
-  currency: listing.currency,
-  verified: listing.verification === 'verified',
-  ratingAvg: listing.ratingAvg,
-  ratingCount: listing.ratingCount,
-  modes: listing.modes,
-  freeDemo: listing.freeDemo,
-  experienceYears: listing.experienceYears,
-});
 
 const getListingFacets = (listing) => ({
   category: listing.category,
@@ -67,7 +45,10 @@ export const createDocument = (listing) => {
   const facetsByOffering = groupOfferings(offerings).map(getOfferingFacets);
   return {
     listingId: listing.id,
-    card: createStoredCard(listing),
+    cardJson: createCardJson(listing),
+    coverId: listing.coverId,
+    lat: listing.lat,
+    lng: listing.lng,
     terms: listTerms({
       category: listing.category,
       subjects: listOfferedSubjects(offerings),

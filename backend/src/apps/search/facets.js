@@ -38,6 +38,8 @@ const bitIndexes = new Map(
     .map((facet, index) => [facet, index]),
 );
 
+export const getFacetIndex = (name, value) => bitIndexes.get(`${name}=${value}`);
+
 export const isOfferingFilter = (name) => name in OFFERING_FACET_VALUES;
 
 /**
@@ -48,7 +50,7 @@ export const encodeFacets = (...valueSets) => {
   const bytes = Buffer.alloc(Math.ceil(bitIndexes.size / 8));
   for (const [name, values] of valueSets.flatMap(Object.entries)) {
     for (const value of Array.isArray(values) ? values : [values]) {
-      const index = bitIndexes.get(`${name}=${value}`);
+      const index = getFacetIndex(name, value);
       if (index !== undefined) bytes[Math.floor(index / 8)] |= 1 << (index % 8);
     }
   }

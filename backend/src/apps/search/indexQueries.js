@@ -39,28 +39,21 @@ export const deleteDocuments = (db, ids) =>
 export const insertDocuments = (db, documents) =>
   db.raw(
     `with document as (
-       select * from json_to_recordset(:documents) as ("listingId" uuid, card json, terms text[],
+       select * from json_to_recordset(:documents) as ("listingId" uuid, terms integer[],
+         "cardJson" text, "coverId" uuid, lat float8, lng float8,
          x float8, y float8, z float8, cell integer, zone integer, "feeKey" bigint,
          "ratingKey" bigint, "travelSquaredChord" float8, facets varbit, "offeringFacets" varbit[],
          "planKeys" bigint[], "nameText" text)
      ), card as (
-       insert into search_cards (listing_id, cell, card, terms)
-       select "listingId", cell, card, terms from document
+       insert into search_cards (listing_id, cover_id, lat, lng, cell, card_json, terms)
+       select "listingId", "coverId", lat, lng, cell, "cardJson", terms from document
      )
      insert into search_entries (listing_id, term, x, y, z, cell, zone, fee_key, rating_key,
        travel_squared_chord, facets, offering_facets, plan_keys, name_text)
      select "listingId", term, x, y, z, cell, zone, "feeKey", "ratingKey", "travelSquaredChord",
-       facets, "offeringFacets", "planKeys", case when left(term, 1) in ('w', 'n') then "nameText" end
+       facets, "offeringFacets", "planKeys", case when term < 0 then "nameText" end
      from document, unnest(terms) as term`,
     { documents: JSON.stringify(documents) },
-  );
-
-export const listStoredCards = (db, ids) =>
-  queryRows(
-    db,
-    `select card from unnest(cast(:ids as uuid[])) with ordinality as requested (listing_id, position)
-     join search_cards using (listing_id) order by position`,
-    { ids },
   );
 
 export const findIndexVersion = (db) => db('searchIndexVersions').first();

@@ -1,5 +1,5 @@
 import { createBindings } from '../../platform/preparedReader.js';
-import { bindCellRuns, compileCriteria, selectFromCells } from './matchSql.js';
+import { bindCellRuns, compileScans, limitToCircle, selectFromCells } from './scanSql.js';
 
 const MAX_IDS_PER_POINT = 10;
 
@@ -10,7 +10,8 @@ const MAX_IDS_PER_POINT = 10;
  */
 export const listTiles = (context, criteria, { area, scanBox, tileHeight, tileWidth }) => {
   const { bind, values } = createBindings();
-  const { scans, planAmount } = compileCriteria(bind, criteria);
+  const { scans, squaredChord, planAmount } = compileScans(bind, criteria);
+  const circleScans = limitToCircle(bind, scans, squaredChord, criteria.radiusKm);
   const west = bind(area.west, 'float8');
   const columns = `listing_id, ${planAmount} as plan_amount,
     degrees(asin(z)) as lat, degrees(atan2(y, x)) as signed_lng`;
@@ -22,7 +23,7 @@ export const listTiles = (context, criteria, { area, scanBox, tileHeight, tileWi
        min(lat) as south, max(lat) as north, min(lng) as west, max(lng) as east,
        ${collectAtOnePoint('listing_id')} as "listingIds",
        ${collectAtOnePoint('plan_amount::float8')} as "planAmounts"
-     from (${selectFromCells(scans, columns, bindCellRuns(bind, scanBox))}) as match,
+     from (${selectFromCells(circleScans, columns, bindCellRuns(bind, scanBox))}) as match,
        lateral (select signed_lng + case when signed_lng < ${west} then 360 else 0 end) as point (lng)
      where lat between ${bind(area.south, 'float8')} and ${bind(area.north, 'float8')}
        and lng <= ${bind(area.east, 'float8')}

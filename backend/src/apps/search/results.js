@@ -3,7 +3,7 @@ import { idSchema } from '@chalklane/common/schemas/fields';
 import { MAX_RADIUS_KM, MAX_TOTAL } from '@chalklane/common/schemas/search';
 import { z } from 'zod';
 import { buildPage, decodeCursor, PAGE_SIZE } from '../../platform/pagination.js';
-import { completeCard, showFeePlan } from './cards.js';
+import { extendJson, serializeCard, showFeePlan, toCard } from './cards.js';
 import { createCriteria } from './criteria.js';
 import { addDefaultCurrency } from './currency.js';
 import * as queries from './pageQueries.js';
@@ -22,11 +22,20 @@ const findWiderRadius = async (context, criteria, findMatches) => {
   const widestCriteria = { ...criteria, radiusKm: MAX_RADIUS_KM, sort: 'distance' };
   const [nearest] = await findMatches(context, widestCriteria, { limit: 1 });
   if (!nearest) return null;
-  const distanceKm = getDistanceKm(criteria.center, nearest.card);
+  const distanceKm = getDistanceKm(criteria.center, nearest);
   return WIDER_RADII_KM.find((radiusKm) => radiusKm > distanceKm) ?? MAX_RADIUS_KM;
 };
 
-/** Returns a page of results. `findMatches` is the storage query, which a benchmark can replace. */
+const serializeMatch = (context, criteria, match) => {
+  if (!criteria.fee.period) return serializeCard(context, match, criteria.center);
+  const card = toCard(context, match, criteria.center);
+  return JSON.stringify(showFeePlan(card, criteria, match.planAmount));
+};
+
+/**
+ * Returns a page of results as the JSON text of `searchPageSchema`. `findMatches` is the storage
+ * query, which the benchmark replaces with its baselines.
+ */
 export const searchListings = async (context, query, findMatches = queries.findMatches) => {
   const cursor = decodeCursor(query.cursor, cursorSchema);
   const criteria = createCriteria(await addDefaultCurrency(context, query, findMatches));
@@ -36,17 +45,8 @@ export const searchListings = async (context, query, findMatches = queries.findM
     needsTotal: !cursor,
   });
   const total = cursor ? cursor[2] : (matches[0]?.total ?? 0);
-  const { items, nextCursor } = buildPage(matches, ({ sortKey, card }) => [
-    sortKey,
-    card.id,
-    total,
-  ]);
-  return {
-    items: items.map(({ card, planAmount }) =>
-      showFeePlan(completeCard(context, card, criteria.center), criteria, planAmount),
-    ),
-    nextCursor,
-    total,
-    widerRadius: total === 0 ? await findWiderRadius(context, criteria, findMatches) : null,
-  };
+  const { items, nextCursor } = buildPage(matches, ({ sortKey, id }) => [sortKey, id, total]);
+  const itemsJson = items.map((match) => serializeMatch(context, criteria, match)).join(',');
+  const widerRadius = total === 0 ? await findWiderRadius(context, criteria, findMatches) : null;
+  return extendJson(`{"items":[${itemsJson}]}`, { nextCursor, total, widerRadius });
 };

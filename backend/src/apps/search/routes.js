@@ -17,7 +17,10 @@ export const routes = [
     isPublic: true,
     query: searchQuerySchema,
     response: searchPageSchema,
-    respond: (context, { query }) => search.searchListings(context, query),
+    respond: (context, { query }, { reply }) => {
+      reply.type('application/json; charset=utf-8');
+      return search.searchListings(context, query);
+    },
   },
   {
     method: 'GET',

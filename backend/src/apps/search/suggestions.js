@@ -1,6 +1,6 @@
 import { MAX_RADIUS_KM } from '@chalklane/common/schemas/search';
 import { splitWords } from '@chalklane/common/search/words';
-import { completeCard } from './cards.js';
+import { toCard } from './cards.js';
 import { createAlternative, createCriteria } from './criteria.js';
 import { findMatches } from './pageQueries.js';
 
@@ -15,5 +15,5 @@ export const suggestListings = async (context, { q, lat, lng }) => {
     alternatives: [createAlternative({}, words)],
   };
   const matches = await findMatches(context, criteria, { limit: SUGGESTION_COUNT });
-  return matches.map(({ card }) => completeCard(context, card, criteria.center));
+  return matches.map((match) => toCard(context, match, criteria.center));
 };
