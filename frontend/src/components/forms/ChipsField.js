@@ -10,6 +10,7 @@ export const ChipSelect = ({
   onChange,
   isMultiple,
   isOptional,
+  children,
   ...fieldProps
 }) => {
   const isSelected = (option) =>
@@ -34,6 +35,7 @@ export const ChipSelect = ({
             onPress={() => toggleOption(option)}
           />
         ))}
+        {children}
       </ChipGroup>
     </Field>
   );

@@ -5,21 +5,22 @@ import { TimeField } from './DateTimeField';
 
 const DAY_OPTIONS = DAYS_FROM_MONDAY.map((day) => ({ value: day, label: DAY_LABELS[day] }));
 
-export const TimeRangeFields = ({ form }) => (
+export const TimeRangeFields = ({ form, prefix = '' }) => (
   <Row gap="md" align="flex-start">
     <Column fill>
-      <TimeField form={form} name="start" label="Starts" />
+      <TimeField form={form} name={`${prefix}start`} label="Starts" />
     </Column>
     <Column fill>
-      <TimeField form={form} name="end" label="Ends" />
+      <TimeField form={form} name={`${prefix}end`} label="Ends" />
     </Column>
   </Row>
 );
 
-/** Edits the `days`, `start` and `end` of a weekly schedule. */
-export const ScheduleFields = ({ form }) => (
+/** Edits the `days`, `start` and `end` under the form path `prefix`. `children` follow the days. */
+export const ScheduleFields = ({ form, prefix = '', children }) => (
   <>
-    <ChipsField form={form} name="days" label="Days" options={DAY_OPTIONS} isMultiple />
-    <TimeRangeFields form={form} />
+    <ChipsField form={form} name={`${prefix}days`} label="Days" options={DAY_OPTIONS} isMultiple />
+    {children}
+    <TimeRangeFields form={form} prefix={prefix} />
   </>
 );
