@@ -5,6 +5,11 @@ export const MAX_AMOUNT = 100_000_000_000;
 
 const decimalsByCurrency = new Map(currencyCodes.data.map(({ code, digits }) => [code, digits]));
 
+export const CURRENCIES = currencyCodes.data.map(({ code, currency }) => ({
+  code,
+  name: currency,
+}));
+
 export const isCurrency = (currency) => decimalsByCurrency.has(currency);
 
 /** Returns ISO 4217's number of decimals, which differs from `Intl`'s for IDR, PKR and others. */

@@ -40,3 +40,14 @@ export const listAllOfferings = ({ offerings = [], subcategories = [] }) => {
   const subjects = subcategories.filter((key) => !offeredSubjects.includes(key));
   return [...offerings, ...expandOfferingGroups([{ subjects }])];
 };
+
+/** Returns the range after a tap on `grade`: outside it extends, an end shrinks, inside restarts. */
+export const toggleGrade = ({ gradeFrom, gradeTo }, grade) => {
+  if (grade === gradeFrom && grade === gradeTo) return { gradeFrom: null, gradeTo: null };
+  if (grade === gradeFrom) return { gradeFrom: grade + 1, gradeTo };
+  if (grade === gradeTo) return { gradeFrom, gradeTo: grade - 1 };
+  if (gradeFrom === null || (grade > gradeFrom && grade < gradeTo)) {
+    return { gradeFrom: grade, gradeTo: grade };
+  }
+  return { gradeFrom: Math.min(gradeFrom, grade), gradeTo: Math.max(gradeTo, grade) };
+};

@@ -7,6 +7,8 @@ export const uploadQuerySchema = z.object({ kind: z.enum(['photo', 'document']).
 
 export const uploadSchema = z.object({ id: idSchema, url: z.string() });
 
+export const toThumbnailUrl = (photoUrl) => `${photoUrl}/thumbnail`;
+
 /** Takes the `url` or the `id` that `POST /uploads` returned, and outputs the id. */
 export const uploadReferenceSchema = z
   .string()

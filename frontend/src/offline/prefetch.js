@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useAuth } from '../context/AuthContext';
 import { prefetchBatchData } from '../hooks/batches';
+import { prefetchListingData } from '../hooks/listings';
 import { attendanceKeys, prefetchAttendanceData } from './attendanceCache';
 import { prefetchFeeData } from './feeCache';
 
@@ -12,6 +13,7 @@ const PREFETCHERS = [
   prefetchAttendanceData,
   prefetchBatchData,
   prefetchFeeData,
+  prefetchListingData,
 ];
 
 const PREFETCH_INTERVAL_MS = 5 * MINUTE_MS;

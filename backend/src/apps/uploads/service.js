@@ -1,4 +1,5 @@
 import { DAY_MS } from '@chalklane/common/durations';
+import { toThumbnailUrl } from '@chalklane/common/schemas/uploads';
 import { runInTransaction } from '../../platform/context.js';
 import { NotFoundError, requireFound } from '../../platform/errors.js';
 import { consumeRateLimit } from '../../platform/rateLimits.js';
@@ -18,7 +19,7 @@ const getThumbnailKey = (id) => `${id}-thumbnail`;
 
 export const getUploadUrl = ({ settings }, id) => `${settings.publicUrl}/uploads/${id}`;
 
-export const getThumbnailUrl = (context, id) => `${getUploadUrl(context, id)}/thumbnail`;
+export const getThumbnailUrl = (context, id) => toThumbnailUrl(getUploadUrl(context, id));
 
 /** Counts an upload against the user's limit and decodes it. Call it outside a transaction. */
 export const prepareUpload = async (context, user, { kind, bytes }) => {

@@ -1,0 +1,54 @@
+import { CATEGORIES } from '@chalklane/common/catalogue';
+import { Field } from '../../../../components/forms';
+import { Card, Column, Icon, IconCircle, Row, Text } from '../../../../components/ui';
+import { createStyles, spacing } from '../../../../styles/theme';
+
+/** The five categories as radio cards. The first, tuition, spans the full width. */
+export const CategoryTiles = ({ value, onChange }) => {
+  const styles = useStyles();
+  return (
+    <Field label="Category">
+      <Row role="radiogroup" aria-label="Category" wrap align="stretch">
+        {CATEGORIES.map(({ key, label, description, icon }, index) => {
+          const isSelected = key === value;
+          const isWide = index === 0;
+          return (
+            <Card
+              key={key}
+              role="radio"
+              aria-checked={isSelected}
+              isPadded={false}
+              onPress={() => onChange(key)}
+              style={[styles.tile, isWide && styles.wideTile, isSelected && styles.selectedTile]}
+            >
+              <IconCircle name={icon} tone={key} />
+              <Column fill={isWide}>
+                <Text variant="bodyStrong">{label}</Text>
+                <Text variant="caption" color="muted">
+                  {description}
+                </Text>
+              </Column>
+              {isSelected && (
+                <Icon name="checkmark-circle" size={22} color="primary" style={styles.checkmark} />
+              )}
+            </Card>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+};
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+  wideTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  selectedTile: { borderColor: colors.primary },
+  checkmark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));

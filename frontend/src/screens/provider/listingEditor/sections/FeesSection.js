@@ -1,0 +1,69 @@
+import { FEE_PERIODS, toOptions } from '@chalklane/common/catalogue';
+import { DEFAULT_FEE_TITLES } from '@chalklane/common/listings/feePlans';
+import { BLANK_FEE_PLAN } from '@chalklane/common/listings/formValues';
+import { LISTING_LIMITS } from '@chalklane/common/schemas/listingFields';
+import { useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { AmountField, ChipsField, TextField } from '../../../../components/forms';
+import { CurrencySheet } from '../fields/CurrencySheet';
+import { PresetRow } from '../fields/PresetRow';
+import { RepeatedCards } from '../fields/RepeatedCards';
+import { setCurrency } from '../fields/setCurrency';
+
+export const FeesSection = ({ form, fields: { currency }, listing }) => {
+  const {
+    fields: rows,
+    append,
+    remove,
+  } = useFieldArray({ control: form.control, name: 'feePlans' });
+  const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
+  const isCurrencyLocked = listing?.currencyLocked;
+  return (
+    <>
+      <RepeatedCards
+        noun="fee plan"
+        keys={rows.map(({ id }) => id)}
+        maxCount={LISTING_LIMITS.feePlanCount}
+        onAdd={() => append(BLANK_FEE_PLAN, { shouldFocus: false })}
+        onRemove={remove}
+      >
+        {(index) => (
+          <>
+            <AmountField
+              form={form}
+              name={`feePlans.${index}.amount`}
+              label="Amount"
+              currency={currency}
+            />
+            <ChipsField
+              form={form}
+              name={`feePlans.${index}.period`}
+              label="Charged"
+              options={toOptions(FEE_PERIODS)}
+            />
+            <TextField
+              form={form}
+              name={`feePlans.${index}.title`}
+              label="Plan name"
+              placeholder={DEFAULT_FEE_TITLES[form.getValues(`feePlans.${index}.period`)]}
+              isOptional
+            />
+          </>
+        )}
+      </RepeatedCards>
+      <PresetRow
+        icon="cash-outline"
+        label="Currency"
+        value={isCurrencyLocked ? `${currency}, fixed since you have recorded fees` : currency}
+        onChange={isCurrencyLocked ? undefined : () => setIsCurrencySheetOpen(true)}
+      />
+      {isCurrencySheetOpen && (
+        <CurrencySheet
+          value={currency}
+          onSelect={(code) => setCurrency(form, code)}
+          onClose={() => setIsCurrencySheetOpen(false)}
+        />
+      )}
+    </>
+  );
+};
