@@ -1,3 +1,5 @@
+import { fetchPageByTimestamp } from '../../platform/pagination.js';
+
 const selectReviews = (db) =>
   db('reviews as r')
     .join('users as u', 'u.id', 'r.learnerId')
@@ -14,13 +16,13 @@ export const findReview = (db, id) => selectReviews(db).where('r.id', id).first(
 export const findLearnerReview = (db, learnerId, listingId) =>
   selectReviews(db).where({ learnerId, listingId }).first();
 
-/** Lists newest first, after the review whose `[createdAt, id]` is `afterKey`. */
-export const listReviews = (db, listingId, afterKey, limit) =>
-  selectReviews(db)
-    .where({ listingId })
-    .modify((query) => afterKey && query.whereRaw('(r.created_at, r.id) < (?, ?)', afterKey))
-    .orderByRaw('r.created_at desc, r.id desc')
-    .limit(limit);
+export const fetchReviewPage = (db, listingId, cursor) =>
+  fetchPageByTimestamp(selectReviews(db).where({ listingId }), {
+    table: 'r',
+    column: 'createdAt',
+    direction: 'desc',
+    cursor,
+  });
 
 /** The order by listing id is the order in which a caller must lock the listings. */
 export const listLearnerReviews = (db, learnerId) =>

@@ -1,14 +1,8 @@
 import { formatReviewerName } from '@chalklane/common/reviews';
-import { idSchema } from '@chalklane/common/schemas/fields';
-import { z } from 'zod';
 import { NotFoundError, requireFound } from '../../platform/errors.js';
-import { buildPage, decodeCursor, PAGE_SIZE } from '../../platform/pagination.js';
 import { hasEnrolment } from '../batches/service.js';
 import * as queries from './queries.js';
 import { summarizeRatings } from './ratings.js';
-
-// The year 0000 is valid in ISO 8601 and an error in PostgreSQL.
-const sortKeySchema = z.tuple([z.iso.datetime().startsWith('2'), idSchema]);
 
 const toPublicReview = ({ learnerName, ...review }) => ({
   ...review,
@@ -39,16 +33,16 @@ const getPermissions = async (context, user, listing) => {
  * An unpublished listing's reviews are readable by its owner, its students and admins only.
  */
 export const listReviews = async (context, user, listingId, cursor) => {
-  const afterKey = decodeCursor(cursor, sortKeySchema);
   const listing = requireFound(await queries.findListing(context.db, listingId));
   const permissions = await getPermissions(context, user, listing);
   const isReadable =
     listing.published || permissions.canReview || permissions.canReply || user?.role === 'admin';
   if (!isReadable) throw new NotFoundError();
 
-  const rows = await queries.listReviews(context.db, listingId, afterKey, PAGE_SIZE + 1);
+  const { items, nextCursor } = await queries.fetchReviewPage(context.db, listingId, cursor);
   return {
-    ...buildPage(rows.map(toPublicReview), ({ createdAt, id }) => [createdAt, id]),
+    items: items.map(toPublicReview),
+    nextCursor,
     ...(await summarizeRatings(context, listingId)),
     ...permissions,
     listingName: listing.name,
