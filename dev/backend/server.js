@@ -6,6 +6,7 @@ import cors from '@fastify/cors';
 import { Eta } from 'eta';
 import { z } from 'zod';
 import { DEMO_ACCOUNTS } from '../demo/accounts.js';
+import { registerLocalityRoute } from './localities.js';
 
 const eta = new Eta({ views: fileURLToPath(new URL('.', import.meta.url)) });
 
@@ -55,6 +56,8 @@ export const buildDevServer = async (context, mailServer) => {
     async ({ body }) =>
       createSession(context, await findOrCreateUser(context, DEMO_ACCOUNTS[body.account].email)),
   );
+
+  registerLocalityRoute(server, context);
 
   return server;
 };

@@ -3,6 +3,7 @@ import { createStyles, spacing } from '@chalklane/frontend/src/styles/theme';
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { DistanceRings } from './DistanceRings';
+import { Localities } from './Localities';
 import { createProjection, fitCamera, moveCamera } from './projection';
 import { useMapGestures } from './useMapGestures';
 
@@ -79,7 +80,9 @@ export const MapView = ({
       {projection && (
         <>
           <svg aria-hidden {...size} style={{ position: 'absolute' }}>
-            {ringCenter && <DistanceRings projection={projection} center={ringCenter} />}
+            <Localities projection={projection} markers={markers}>
+              {ringCenter && <DistanceRings projection={projection} center={ringCenter} />}
+            </Localities>
           </svg>
           {markers.map((marker) => (
             <Marker key={marker.key} projection={projection} marker={marker} />
