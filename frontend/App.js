@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
 import { AuthProvider } from './src/context/AuthContext';
+import { BrowsingProvider } from './src/context/BrowsingContext';
 import { DataProvider } from './src/context/DataContext';
 import { ListingScopeProvider } from './src/context/ListingScopeContext';
 import { OutboxProvider } from './src/context/OutboxContext';
@@ -21,7 +22,9 @@ export const App = ({ services }) => (
                 <OutboxProvider>
                   <ListingScopeProvider>
                     <Prefetcher />
-                    <RootNavigator />
+                    <BrowsingProvider>
+                      <RootNavigator />
+                    </BrowsingProvider>
                   </ListingScopeProvider>
                 </OutboxProvider>
               </AuthProvider>

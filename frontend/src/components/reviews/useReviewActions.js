@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAuth } from '../../context/AuthContext';
 import { useDeleteReply, useDeleteReview } from '../../hooks/reviews';
-import { useOpenReport } from '../../hooks/useOpenReport';
+import { useOpenReport } from '../../hooks/signedInRoutes';
 import { useConfirmedDeletion } from './useConfirmedDeletion';
 
 /** Returns the ActionSheet actions that the current user has on `review` and on its reply. */
@@ -28,7 +28,7 @@ export const useReviewActions = ({ review, canReply, onEditReply }) => {
       title: `Report the ${targetType}`,
       icon: 'flag-outline',
       tone: 'muted',
-      onPress: () => openReport(targetType, review.id),
+      onPress: () => openReport({ targetType, targetId: review.id }),
     },
   ];
 

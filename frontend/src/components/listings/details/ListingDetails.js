@@ -25,14 +25,14 @@ const EMPTY_DRAFT = {
  * A listing as learners see it. Render it in a ScrollBody. `listing` has the shape of
  * `GET /listings/:id`; a draft may lack any field. `isPreview` leaves out the reviews.
  */
-export const ListingDetails = ({ listing: fields, isPreview, distanceKm, replyTimeLabel }) => {
+export const ListingDetails = ({ listing: fields, isPreview, replyTimeLabel }) => {
   const openUrl = useOpenUrl();
   const listing = { ...EMPTY_DRAFT, ...fields };
   return (
     <Column gap="xl">
       <Column gap="lg">
         <Gallery name={listing.name} category={listing.category} photos={listing.photos} />
-        <Overview listing={listing} distanceKm={distanceKm} replyTimeLabel={replyTimeLabel} />
+        <Overview listing={listing} replyTimeLabel={replyTimeLabel} />
         {Boolean(listing.contactPhone) && (
           <Button
             title={`Call ${formatPhone(listing.contactPhone)}`}

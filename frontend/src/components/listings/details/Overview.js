@@ -58,7 +58,8 @@ const KeyFigures = ({ listing }) => {
   );
 };
 
-export const Overview = ({ listing, distanceKm, replyTimeLabel }) => {
+export const Overview = ({ listing, replyTimeLabel }) => {
+  const { distanceKm } = listing;
   const styles = useStyles();
   const placeText = joinCaption([
     listing.locality && `${getListingTypeLabel(listing.type)} in ${listing.locality}`,

@@ -1,0 +1,3 @@
+import { client } from './client';
+
+export const getListing = (id) => client.get(`/listings/${id}`);

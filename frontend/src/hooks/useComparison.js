@@ -1,0 +1,30 @@
+import { MAX_COMPARED_LISTINGS } from '@chalklane/common/compare';
+import { useBrowsing } from '../context/BrowsingContext';
+import { useToast } from '../context/ToastContext';
+
+/** The listings selected for Compare, each `{id, name}`, shared by all screens. */
+export const useComparison = () => {
+  const { comparedListings, setComparedListings } = useBrowsing();
+  const { showToast } = useToast();
+  const isCompared = (id) => comparedListings.some((listing) => listing.id === id);
+
+  const toggleCompared = ({ id, name }) => {
+    if (isCompared(id)) {
+      setComparedListings(comparedListings.filter((listing) => listing.id !== id));
+    } else if (comparedListings.length < MAX_COMPARED_LISTINGS) {
+      setComparedListings([...comparedListings, { id, name }]);
+    } else {
+      showToast(
+        `You can compare up to ${MAX_COMPARED_LISTINGS} listings. Remove one first.`,
+        'info',
+      );
+    }
+  };
+
+  return {
+    comparedListings,
+    isCompared,
+    toggleCompared,
+    clearComparison: () => setComparedListings([]),
+  };
+};
