@@ -19,6 +19,11 @@ const MAX_AREAS = 60;
 const MIN_AREA_RADIUS_KM = 15;
 const MAX_AREA_DEGREES = 0.6;
 const AGREEMENT_KM = 3;
+const MIN_SPECIFIC_SCORE = 0.15;
+
+const DISTRICT_RADIUS_KM = 70;
+const MIN_DISTRICT_WEIGHT = 0.75;
+const MIN_OUTLYING_TOWN_PROMINENCE = Math.log10(20_000);
 
 const COUNTRY_ALIASES = { AE: ['uae'], GB: ['uk'], US: ['us', 'usa'] };
 
@@ -70,15 +75,25 @@ const getContextEvidence = ({ place, phrase }, phrases) => {
   );
 };
 
+/** In "Khanna, Ludhiana", the second town names the district of the first, and is not the place. */
+const isDistrictOf = (anchor, match) =>
+  [anchor, match].every((town) => isTown(town) && town.weight >= MIN_DISTRICT_WEIGHT) &&
+  anchor.place.prominence >= MIN_OUTLYING_TOWN_PROMINENCE &&
+  match.phrase.start >= anchor.phrase.end &&
+  getDistanceKm(anchor.place, match.place) <= DISTRICT_RADIUS_KM;
+
 /** `matches` must be sorted by evidence. */
 const buildArea = (anchor, matches) => {
   const members = matches.filter((match) => areInOneArea(anchor, match));
+  const districts = matches.filter((match) => isDistrictOf(anchor, match));
   const countedMatches = dropOverlaps([anchor, ...members]);
   return {
     anchor,
     members,
     town: sortByScore(countedMatches.filter(isTown), getEvidence)[0],
-    evidence: sumValues(countedMatches.map(getEvidence)) + anchor.contextEvidence,
+    evidence:
+      sumValues(dropOverlaps([...countedMatches, ...districts]).map(getEvidence)) +
+      anchor.contextEvidence,
   };
 };
 
@@ -99,8 +114,6 @@ const getSpecificScore = (match, specificMatches, town) => {
   const remoteness = town ? getDistanceKm(match.place, town.place) / getReachKm(town) : 0;
   return match.weight + support + 0.05 * (match.place.prominence - 4) - 0.9 * remoteness ** 2;
 };
-
-const MIN_SPECIFIC_SCORE = 0.15;
 
 /** Returns the best locality, postcode or suburb of an area, or else its town. */
 const choosePlace = ({ anchor, members, town }) => {
