@@ -7,6 +7,13 @@ export const LOGO_PATHS = {
   dot: 'M62.5 48a7.5 7.5 0 1 0 15 0a7.5 7.5 0 1 0 -15 0',
 };
 
+/** The chalk lane of Welcome, the poster and the web pages: an SVG path and its box. */
+export const LANE = {
+  width: 390,
+  height: 190,
+  path: 'M-10 160C20 160 30 150 52 132S90 58 124 58S160 128 196 128S232 44 268 44S306 112 338 112S380 84 400 76',
+};
+
 /**
  * The colours of the app, the web pages and the PDFs. A colour `x` that has an `xTint` reaches a
  * contrast of 4.5:1 on that tint, on `card` and on `background`.

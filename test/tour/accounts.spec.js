@@ -1,4 +1,4 @@
-import { createUser } from '../factories/users.js';
+import { createProvider, createUser } from '../factories/users.js';
 import { getButton, getField } from '../support/screen.js';
 import { defineTour } from './defineTour.js';
 
@@ -33,5 +33,19 @@ defineTour([
       await getField(page, 'Area, town or PIN code').fill('jaya');
     },
     expectedText: 'Jayanagar, Bengaluru',
+  },
+  { name: 'promote', account: 'tutor', path: '/promote', expectedText: 'Last 30 days' },
+  {
+    name: 'promote-qr-code',
+    account: 'institute',
+    path: '/promote',
+    navigate: (page) => getButton(page, 'Show QR code').click(),
+    expectedText: 'Scan with your phone’s camera',
+  },
+  {
+    name: 'promote-empty',
+    account: createProvider,
+    path: '/promote',
+    expectedText: 'Publish your listing first',
   },
 ]);

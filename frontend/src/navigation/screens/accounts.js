@@ -2,6 +2,7 @@ import { ChooseRoleScreen } from '../../screens/account/ChooseRoleScreen';
 import { EditProfileScreen } from '../../screens/account/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../../screens/account/profile/ProfileSetupScreen';
 import { SettingsScreen } from '../../screens/account/settings/SettingsScreen';
+import { PromoteScreen } from '../../screens/provider/promote/PromoteScreen';
 import { SignInCodeScreen } from '../../screens/public/SignInCodeScreen';
 import { SignInScreen } from '../../screens/public/SignInScreen';
 import { WelcomeScreen } from '../../screens/public/welcome/WelcomeScreen';
@@ -17,4 +18,5 @@ export const accountScreens = [
   { name: 'ProfileSetup', component: ProfileSetupScreen, audiences: ['onboarding'] },
   { name: 'Settings', component: SettingsScreen, audiences: ROLES, path: 'settings' },
   { name: 'EditProfile', component: EditProfileScreen, audiences: ROLES, path: 'edit-profile' },
+  { name: 'Promote', component: PromoteScreen, audiences: ['provider'], path: 'promote' },
 ];

@@ -1,16 +1,12 @@
+import { LANE } from '@chalklane/common/brand';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { IconCircle } from '../../../components/ui';
 import { useColors } from '../../../styles/theme';
 
-const WIDTH = 390;
-const HEIGHT = 190;
 const STOP_SIZE = 52;
 
-const LANE_PATH =
-  'M-10 160C20 160 30 150 52 132S90 58 124 58S160 128 196 128S232 44 268 44S306 112 338 112S380 84 400 76';
-
-/** One stop for each category, at points of LANE_PATH. */
+/** One stop for each category, at points of LANE.path. */
 const STOPS = [
   { tone: 'tuition', icon: 'book', x: 52, y: 132 },
   { tone: 'hobby', icon: 'musical-notes', x: 124, y: 58 },
@@ -24,16 +20,16 @@ export const LaneIllustration = () => {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.canvas}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${LANE.width} ${LANE.height}`}>
         <Path
-          d={LANE_PATH}
+          d={LANE.path}
           fill="none"
           stroke={colors.chalk}
           strokeOpacity={0.14}
           strokeWidth={30}
         />
         <Path
-          d={LANE_PATH}
+          d={LANE.path}
           fill="none"
           stroke={colors.chalk}
           strokeWidth={2.5}
@@ -44,7 +40,10 @@ export const LaneIllustration = () => {
       {STOPS.map(({ tone, icon, x, y }) => (
         <View
           key={tone}
-          style={[styles.stop, { left: `${(x / WIDTH) * 100}%`, top: `${(y / HEIGHT) * 100}%` }]}
+          style={[
+            styles.stop,
+            { left: `${(x / LANE.width) * 100}%`, top: `${(y / LANE.height) * 100}%` },
+          ]}
         >
           <IconCircle name={icon} tone={tone} size={STOP_SIZE} />
         </View>
@@ -54,6 +53,6 @@ export const LaneIllustration = () => {
 };
 
 const styles = StyleSheet.create({
-  canvas: { width: '100%', aspectRatio: WIDTH / HEIGHT },
+  canvas: { width: '100%', aspectRatio: LANE.width / LANE.height },
   stop: { position: 'absolute', margin: -STOP_SIZE / 2 },
 });
