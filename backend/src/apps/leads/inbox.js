@@ -33,7 +33,10 @@ const presentLead = (context, user, { note, followUpDate, learnerPhone, ...row }
     hasBlocked: isProvider ? row.providerHasBlocked : row.learnerHasBlocked,
     canSend: row.providerId !== null && !row.providerHasBlocked && !row.learnerHasBlocked,
     lastMessage: {
+      id: row.lastMessageId,
+      leadId: row.id,
       senderId: row.lastSenderId,
+      clientId: row.lastClientId,
       text: row.lastText,
       sentAt: row.lastSentAt,
       readAt: row.lastReadAt,

@@ -8,8 +8,8 @@ import { filterByParty, selectLeads } from './queries.js';
  * @typedef {object} InboxFilter
  * @property {string[]} statuses
  * @property {boolean} [unread]
- * @property {string} [searchText] matched in names and enquiries, and in the messages of the threads
- *   that were active after `messageSearchCutoff`
+ * @property {string} [searchText] matched in names, and in the messages of the threads that were
+ *   active after `messageSearchCutoff`
  * @property {Date} messageSearchCutoff
  * @property {[string, string] | null} before the sort key of the previous page's last row
  * @property {number} limit
@@ -27,6 +27,7 @@ const selectLeadDetails = (db) =>
     )
     .select('listing.timeZone', {
       listingPublished: 'listing.published',
+      listingCountry: 'listing.country',
       listingPhone: 'listing.contactPhone',
       listingPhotoId: db.raw(
         '(select upload_id from listing_photos where listing_id = l.listing_id and position = 0)',
@@ -35,6 +36,8 @@ const selectLeadDetails = (db) =>
       learnerPhone: db.raw('case when l.share_phone then learner.phone end'),
       learnerHasBlocked: db.raw(HAS_BLOCK, ['l.learnerId', 'listing.ownerId']),
       providerHasBlocked: db.raw(HAS_BLOCK, ['listing.ownerId', 'l.learnerId']),
+      lastMessageId: 'lastMessage.id',
+      lastClientId: 'lastMessage.clientId',
       lastSenderId: 'lastMessage.senderId',
       lastText: 'lastMessage.text',
       lastSentAt: 'lastMessage.sentAt',
@@ -46,7 +49,7 @@ export const findLeadDetails = (db, userId, id) =>
 
 const filterBySearch = (query, { searchText, messageSearchCutoff }, nameColumn) =>
   query.whereRaw(
-    `(strpos(lower(concat_ws(' ', :nameColumn:, l.student_name, l.message)), lower(:searchText)) > 0
+    `(strpos(lower(concat_ws(' ', :nameColumn:, l.student_name)), lower(:searchText)) > 0
       or (l.last_message_at > :messageSearchCutoff and (
         select true from messages m
         where m.lead_id = l.id and strpos(lower(m.text), lower(:searchText)) > 0 limit 1)))`,
@@ -69,25 +72,34 @@ export const listLearnerLeads = (db, learnerId, filter) => {
 };
 
 /** Merges one short index range for each listing and status, however many leads there are. */
-export const listProviderLeads = (db, listingIds, filter) => {
+const selectLatestIds = (db, listingIds, filter) => {
   const range = db({ l: 'leads' })
     .select('l.id', 'l.lastMessageAt')
     .whereRaw('l.listing_id = owned.listing_id and l.status = selected.status')
     .modify(limitToPage, filter);
-  if (filter.unread) range.whereRaw('l.provider_unread_count > 0');
-  if (filter.searchText) {
-    range
-      .join({ learner: 'users' }, 'learner.id', 'l.learnerId')
-      .modify(filterBySearch, filter, 'learner.name');
-  }
+  return db.raw(
+    `(select l.id
+      from unnest(?::uuid[]) owned (listing_id), unnest(?::text[]) selected (status), lateral ? l
+      order by ${INBOX_ORDER} limit ?)`,
+    [listingIds, filter.statuses, range, filter.limit],
+  );
+};
+
+const selectMatchingIds = (db, listingIds, filter) => {
+  const query = db({ l: 'leads' })
+    .join({ learner: 'users' }, 'learner.id', 'l.learnerId')
+    .select('l.id')
+    .whereIn('l.listingId', listingIds)
+    .whereIn('l.status', filter.statuses);
+  if (filter.unread) query.whereRaw('l.provider_unread_count > 0');
+  if (filter.searchText) query.modify(filterBySearch, filter, 'learner.name');
+  return query.modify(limitToPage, filter);
+};
+
+export const listProviderLeads = (db, listingIds, filter) => {
+  const selectIds = filter.unread || filter.searchText ? selectMatchingIds : selectLatestIds;
   return selectLeadDetails(db)
-    .whereRaw(
-      `l.id = any(array(
-         select l.id
-         from unnest(?::uuid[]) owned (listing_id), unnest(?::text[]) selected (status), lateral ? l
-         order by ${INBOX_ORDER} limit ?))`,
-      [listingIds, filter.statuses, range, filter.limit],
-    )
+    .whereRaw('l.id = any(array ?)', [selectIds(db, listingIds, filter)])
     .orderByRaw(INBOX_ORDER);
 };
 
