@@ -5,7 +5,9 @@ import { AuthProvider } from './src/context/AuthContext';
 import { BrowsingProvider } from './src/context/BrowsingContext';
 import { DataProvider } from './src/context/DataContext';
 import { ListingScopeProvider } from './src/context/ListingScopeContext';
+import { MessageQueueProvider } from './src/context/MessageQueueContext';
 import { OutboxProvider } from './src/context/OutboxContext';
+import { RealtimeProvider } from './src/context/RealtimeContext';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { ToastProvider } from './src/context/ToastContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -22,9 +24,13 @@ export const App = ({ services }) => (
                 <OutboxProvider>
                   <ListingScopeProvider>
                     <Prefetcher />
-                    <BrowsingProvider>
-                      <RootNavigator />
-                    </BrowsingProvider>
+                    <MessageQueueProvider>
+                      <RealtimeProvider>
+                        <BrowsingProvider>
+                          <RootNavigator />
+                        </BrowsingProvider>
+                      </RealtimeProvider>
+                    </MessageQueueProvider>
                   </ListingScopeProvider>
                 </OutboxProvider>
               </AuthProvider>

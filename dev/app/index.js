@@ -4,6 +4,7 @@ import { App } from '@chalklane/frontend/App';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { DemoPanel } from './DemoPanel';
+import { localPushServices, PushBanner } from './localPush';
 
 // Each module fails to load on the other's platform, so only one of them is evaluated.
 const { platformServices } =
@@ -14,7 +15,13 @@ const services = {
   apiUrl: globalThis.CHALKLANE_API_URL ?? process.env.EXPO_PUBLIC_API_URL,
   crashReporter: { recordError: (error) => console.error(error) },
   WelcomePanel: DemoPanel,
+  ...localPushServices,
   ...platformServices,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <PushBanner />
+  </>
+));

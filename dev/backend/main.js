@@ -6,6 +6,7 @@ import { setUpDevDatabase } from './database.js';
 import { startMailServer } from './mailServer.js';
 import { startOpenIdServer } from './openIdServer.js';
 import { createDatabaseIfMissing, getDatabaseUrl } from './postgres.js';
+import { createLocalPushGateway } from './pushGateway.js';
 import { buildDevServer } from './server.js';
 import { createDevSettings } from './settings.js';
 
@@ -38,6 +39,8 @@ const runDevBackend = async () => {
   });
   const context = createContext(settings);
   await setUpDevDatabase(context, console.log);
+  // Handed in after the set-up, so that the demo data sends no pushes.
+  context.pushGateway = createLocalPushGateway(context);
   const stopBackend = await startBackend(context, await buildDevServer(context, mailServer));
 
   console.log('Chalklane is ready.');

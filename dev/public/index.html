@@ -24,6 +24,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A multiline input grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

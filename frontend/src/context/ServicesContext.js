@@ -8,6 +8,8 @@ import { createContext, useContext } from 'react';
  * @property {Files} files
  * @property {import('axios').AxiosAdapter} [httpAdapter] replaces the network transport
  * @property {MapService} map
+ * @property {PushGateway} [pushGateway]
+ * @property {Realtime} realtime
  * @property {TokenStore} tokenStore
  * @property {React.ComponentType} [WelcomePanel] rendered at the end of the Welcome screen
  */

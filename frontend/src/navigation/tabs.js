@@ -3,13 +3,13 @@ export const TABS = {
   learner: [
     { name: 'Home', label: 'Home', icon: 'home' },
     { name: 'Shortlist', label: 'Shortlist', icon: 'heart' },
-    { name: 'Messages', label: 'Messages', icon: 'chatbubbles' },
+    { name: 'Messages', label: 'Messages', icon: 'chatbubbles', isInbox: true },
     { name: 'MyClasses', label: 'My classes', icon: 'school' },
     { name: 'Settings', label: 'Settings', icon: 'settings' },
   ],
   provider: [
     { name: 'Dashboard', label: 'Dashboard', icon: 'grid' },
-    { name: 'Leads', label: 'Leads', icon: 'chatbubbles' },
+    { name: 'Leads', label: 'Leads', icon: 'chatbubbles', isInbox: true },
     { name: 'Batches', label: 'Batches', icon: 'people' },
     { name: 'Fees', label: 'Fees', icon: 'wallet' },
     { name: 'More', label: 'More', icon: 'ellipsis-horizontal-circle' },

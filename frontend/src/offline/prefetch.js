@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useAuth } from '../context/AuthContext';
 import { prefetchBatchData } from '../hooks/batches';
 import { prefetchListingData } from '../hooks/listings';
+import { prefetchLeadData } from '../hooks/leads';
 import { attendanceKeys, prefetchAttendanceData } from './attendanceCache';
 import { prefetchFeeData } from './feeCache';
 
@@ -14,6 +15,7 @@ const PREFETCHERS = [
   prefetchBatchData,
   prefetchFeeData,
   prefetchListingData,
+  prefetchLeadData,
 ];
 
 const PREFETCH_INTERVAL_MS = 5 * MINUTE_MS;

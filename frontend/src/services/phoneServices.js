@@ -2,6 +2,7 @@ import { crashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { map } from './map';
+import { realtime } from './realtime';
 import { tokenStore } from './tokenStore';
 
 /** @type {Services} */
@@ -11,5 +12,6 @@ export const phoneServices = {
   DateTimePicker,
   files,
   map,
+  realtime,
   tokenStore,
 };

@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { storeUser } from '../../src/offline/storedSession';
 import { phoneServices } from '../../src/services/phoneServices';
 import { createInMemoryServer } from './inMemoryServer';
+import { LocalRealtime } from './localRealtime';
 
 export const buildUser = (role, fields) => ({
   id: '7d1f6f0e-5b0c-4c56-9a53-0f6d1c1f7a11',
@@ -21,6 +22,7 @@ export const buildUser = (role, fields) => ({
 /** Renders the whole app with the phone's services, at the deep link `path`, on the in-memory API. */
 export const renderApp = async ({ user, path, handlers, services } = {}) => {
   const server = createInMemoryServer(user, handlers);
+  const realtime = new LocalRealtime();
   const tokenStore = {
     getToken: async () => (user ? 'token' : null),
     setToken: jest.fn(),
@@ -34,10 +36,11 @@ export const renderApp = async ({ user, path, handlers, services } = {}) => {
         ...phoneServices,
         apiUrl: 'http://127.0.0.1',
         httpAdapter: server.httpAdapter,
+        realtime,
         tokenStore,
         ...services,
       }}
     />,
   );
-  return { server, tokenStore };
+  return { server, realtime, tokenStore };
 };

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { Column, IconButton, Row, Text } from '../ui';
 
 /** `titleControl` takes the place of `title` and `subtitle`. */
-export const Header = ({ title, subtitle, titleControl, actions, isTabRoot, onBack }) => {
+export const Header = ({ title, subtitle, titleControl, leading, actions, isTabRoot, onBack }) => {
   const navigation = useNavigation();
   const hasBackButton = Boolean(onBack) || (!isTabRoot && navigation.canGoBack());
   return (
@@ -16,6 +17,7 @@ export const Header = ({ title, subtitle, titleControl, actions, isTabRoot, onBa
           onPress={onBack ?? (() => navigation.goBack())}
         />
       )}
+      {leading && <Column style={styles.leading}>{leading}</Column>}
       <Column fill>
         {titleControl ?? (
           <Text
@@ -35,11 +37,13 @@ export const Header = ({ title, subtitle, titleControl, actions, isTabRoot, onBa
         )}
       </Column>
       {actions}
+      {isTabRoot && <NotificationBell />}
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, padding: spacing.xs },
+  leading: { marginRight: spacing.sm },
   withoutBackButton: { paddingLeft: spacing.lg },
 });

@@ -1,0 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+/** False while the app is in the background. */
+export const useIsAppActive = () =>
+  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());

@@ -1,0 +1,91 @@
+import { formatMessageTime } from '@chalklane/common/leads/format';
+import { DELIVERY_STATES, DeliveryIcon } from '../../../components/leads/DeliveryIcon';
+import { Button, Column, Row, Text, Touchable } from '../../../components/ui';
+import { createStyles, getShadow, spacing } from '../../../styles/theme';
+
+const BUBBLE_RADIUS = 18;
+const TAIL_RADIUS = 4;
+
+const describeMessage = ({ isOwn, text, sentAt, deliveryState }, otherPartyName) =>
+  [
+    `${isOwn ? 'You' : otherPartyName}: ${text}`,
+    formatMessageTime(sentAt),
+    DELIVERY_STATES[deliveryState]?.label,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+const getAppearance = ({ isOwn, deliveryState }) => {
+  if (deliveryState === 'failed')
+    return { style: 'failed', textColor: 'text', metaColor: 'danger' };
+  return isOwn
+    ? { style: 'own', textColor: 'chalk', metaColor: 'chalk' }
+    : { style: 'received', textColor: 'text', metaColor: 'muted' };
+};
+
+/** One ThreadRow's message. The time shares the last line when there is room, and wraps otherwise. */
+export const MessageBubble = ({ row, otherPartyName, onPress, onRetry }) => {
+  const styles = useStyles();
+  const { style, textColor, metaColor } = getAppearance(row);
+  const tailStyle = row.isOwn ? styles.ownTail : styles.receivedTail;
+  return (
+    <Column
+      align={row.isOwn ? 'flex-end' : 'flex-start'}
+      style={row.startsGroup ? styles.firstOfGroup : styles.inGroup}
+    >
+      <Touchable
+        aria-label={describeMessage(row, otherPartyName)}
+        onPress={onPress}
+        onLongPress={onPress}
+        hitSlop={2}
+        style={[styles.bubble, styles[style], row.startsGroup && tailStyle]}
+      >
+        <Text color={textColor} style={styles.text}>
+          {row.text}
+        </Text>
+        <Row gap="xs" style={styles.meta}>
+          <Text variant="caption" color={metaColor}>
+            {formatMessageTime(row.sentAt)}
+          </Text>
+          {row.deliveryState && (
+            <DeliveryIcon
+              state={row.deliveryState}
+              color={row.deliveryState === 'read' ? 'accent' : metaColor}
+            />
+          )}
+        </Row>
+      </Touchable>
+      {row.deliveryState === 'failed' && (
+        <Row role="alert" gap="xs" style={styles.failure}>
+          <Text variant="caption" color="danger" align="right">
+            Not sent. {row.entry.failure}
+          </Text>
+          <Button variant="text" size="small" icon="refresh" title="Retry" onPress={onRetry} />
+        </Row>
+      )}
+    </Column>
+  );
+};
+
+const useStyles = createStyles((colors) => ({
+  firstOfGroup: { paddingTop: spacing.sm, paddingBottom: 2 },
+  inGroup: { paddingVertical: 2 },
+  bubble: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.sm,
+    maxWidth: '86%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: BUBBLE_RADIUS,
+  },
+  own: { backgroundColor: colors.board },
+  received: { backgroundColor: colors.card, ...getShadow(colors) },
+  failed: { backgroundColor: colors.dangerTint },
+  ownTail: { borderTopRightRadius: TAIL_RADIUS },
+  receivedTail: { borderTopLeftRadius: TAIL_RADIUS },
+  text: { maxWidth: '100%' },
+  meta: { flexGrow: 1, justifyContent: 'flex-end', marginBottom: -2 },
+  failure: { maxWidth: '92%' },
+}));
