@@ -2,6 +2,8 @@ export const EARTH_RADIUS_KM = 6371.0088;
 
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
+export const toDegrees = (radians) => (radians * 180) / Math.PI;
+
 /** Returns the great-circle (haversine) distance between two `{lat, lng}` points. */
 export const getDistanceKm = (from, to) => {
   const latTerm = Math.sin(toRadians(to.lat - from.lat) / 2) ** 2;

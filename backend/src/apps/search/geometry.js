@@ -2,12 +2,10 @@
  * Points are stored as unit vectors. The squared chord between two of them grows with their
  * great-circle distance, so it filters and orders as haversine does, without trigonometry per row.
  */
-import { EARTH_RADIUS_KM, toRadians } from '@chalklane/common/geo';
+import { EARTH_RADIUS_KM, toDegrees, toRadians } from '@chalklane/common/geo';
 
 /** Covers rounding errors at a bounding box's edge: about a centimetre. */
 const MARGIN_DEGREES = 1e-7;
-
-const toDegrees = (radians) => (radians * 180) / Math.PI;
 
 // Rounds to about a nanometre. PostgreSQL raises an error when the square of a tiny value underflows.
 const roundComponent = (value) => Math.round(value / Number.EPSILON) * Number.EPSILON;
