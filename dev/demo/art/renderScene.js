@@ -5,7 +5,6 @@ import { drawCircle, drawRect, joinShapes, transformShape } from './shapes.js';
 const WIDTH = 480;
 const HEIGHT = 320;
 const BASELINE = 262;
-const PIXELS_PER_UNIT = 2;
 
 /** The colours of the wall, the disc behind the props, and the floor. */
 const BACKDROPS = {
@@ -32,9 +31,18 @@ const drawScene = ([backdrop, ...props]) => {
   );
 };
 
-/** Renders the scene called `name` to a JPEG. */
-export const renderScene = (name) => {
-  const size = `width="${WIDTH * PIXELS_PER_UNIT}" height="${HEIGHT * PIXELS_PER_UNIT}"`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${WIDTH} ${HEIGHT}">${drawScene(SCENES[name])}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 98, chromaSubsampling: '4:4:4' }).toBuffer();
+const renderJpeg = (shapes, scale) => {
+  const size = `width="${WIDTH * scale}" height="${HEIGHT * scale}" viewBox="0 0 ${WIDTH} ${HEIGHT}"`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size}>${shapes}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg({ quality: 90, chromaSubsampling: '4:4:4' }).toBuffer();
+};
+
+/** Renders the scene called `name` as the content of a photo upload. */
+export const renderScene = async (name) => {
+  const shapes = drawScene(SCENES[name]);
+  return {
+    contentType: 'image/jpeg',
+    bytes: await renderJpeg(shapes, 2),
+    thumbnailBytes: await renderJpeg(shapes, 1),
+  };
 };

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { indexListings } from '@chalklane/backend/apps/search/service';
-import { prepareContent } from '@chalklane/backend/apps/uploads/content';
 import { savePreparedUpload } from '@chalklane/backend/apps/uploads/service';
 import { DAY_MS } from '@chalklane/common/durations';
 import { getLowestFee } from '@chalklane/common/listings/feePlans';
@@ -63,9 +62,7 @@ const buildListingRow = (listing, createdAt) => {
 /** Stores each scene once, as an upload of the first listing's owner. Returns the ids by scene. */
 const storeScenes = async (context, listings) => {
   const names = [...new Set(listings.flatMap(({ scenes }) => scenes))];
-  const contents = await Promise.all(
-    names.map(async (name) => prepareContent('photo', await renderScene(name))),
-  );
+  const contents = await Promise.all(names.map(renderScene));
   const uploadIds = new Map();
   for (const [index, name] of names.entries()) {
     const { ownerId } = listings.find(({ scenes }) => scenes.includes(name));
