@@ -14,10 +14,10 @@ export const MODES = [
 ];
 
 export const FEE_PERIODS = [
-  { key: 'session', label: 'Per session' },
-  { key: 'month', label: 'Per month' },
-  { key: 'term', label: 'Per term' },
-  { key: 'course', label: 'Per course' },
+  { key: 'session', label: 'Per session', shortLabel: 'Session' },
+  { key: 'month', label: 'Per month', shortLabel: 'Month' },
+  { key: 'term', label: 'Per term', shortLabel: 'Term' },
+  { key: 'course', label: 'Per course', shortLabel: 'Course' },
 ];
 
 export const CLASS_FORMATS = [

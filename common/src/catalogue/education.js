@@ -43,6 +43,9 @@ export const EXAMS = defineEntries({
   topik: ['TOPIK'],
 });
 
+/** The keys of the exams that are taken from school. */
+export const SCHOOL_EXAMS = ['jee', 'neet', 'cuet', 'cet', 'olympiad', 'ca', 'nda', 'clat', 'sat'];
+
 /** The keys of the proficiency exams of each language. */
 export const LANGUAGE_EXAMS = {
   english: ['ielts', 'toefl', 'pte'],

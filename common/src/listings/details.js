@@ -20,13 +20,13 @@ const HINTS = [
   {
     field: 'photos',
     title: `Add ${MIN_PHOTO_COUNT} photos or more`,
-    reason: 'Show where you teach and what students make',
+    reason: 'Show where you teach',
     isMet: ({ photos }) => photos.length >= MIN_PHOTO_COUNT,
   },
   {
     field: 'about',
-    title: 'Write a few lines about your classes',
-    reason: 'Say how you teach and whom it suits',
+    title: 'Describe your classes',
+    reason: 'A few lines on how you teach',
     isMet: ({ about }) => about.trim().length >= MIN_ABOUT_LENGTH,
   },
   {
@@ -37,14 +37,14 @@ const HINTS = [
   },
   {
     field: 'qualifications',
-    title: 'Add qualifications and experience',
-    reason: 'Parents compare them before they enquire',
+    title: 'Add your qualifications',
+    reason: 'Parents look for them',
     isMet: ({ qualifications }) => qualifications.trim() !== '',
   },
   {
     field: 'facilities',
     title: 'List your facilities',
-    reason: 'They show when learners compare listings',
+    reason: 'Learners compare them',
     isMet: ({ facilities }) => facilities.length > 0,
   },
 ];

@@ -62,10 +62,17 @@ const useListingMutation = (sendRequest) => {
   });
 };
 
-export const useSaveListing = () =>
-  useListingMutation(({ id, isNew, changes }) =>
-    isNew ? listingsApi.createListing(id, changes) : listingsApi.updateListing(id, changes),
-  );
+const saveListing = async ({ id, isNew, changes }) => {
+  try {
+    return await (isNew ? listingsApi.createListing : listingsApi.updateListing)(id, changes);
+  } catch (error) {
+    // The sweep deletes a photo that waited in unsaved edits for two weeks.
+    if (error.status !== 404 || !changes.photos?.length) throw error;
+    throw new Error('A new photo has expired. Remove it and add it again.', { cause: error });
+  }
+};
+
+export const useSaveListing = () => useListingMutation(saveListing);
 
 export const usePublishListing = () => useListingMutation(listingsApi.publishListing);
 

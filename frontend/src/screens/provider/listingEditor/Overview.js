@@ -32,7 +32,7 @@ export const Overview = ({ form, fields, listing, onOpen }) => {
             {hints.map(({ field, title, reason }) => (
               <ListRow
                 key={field}
-                icon="sparkles-outline"
+                icon={findSectionOfField(field).icon}
                 tone="warning"
                 title={title}
                 subtitle={reason}

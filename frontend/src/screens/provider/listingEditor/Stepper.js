@@ -60,6 +60,8 @@ export const Stepper = ({ steps, currentStep, fields, onSelect }) => {
               align="center"
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
+              adjustsFontSizeToFit
+              style={styles.label}
             >
               {step.label}
             </Text>
@@ -73,6 +75,7 @@ export const Stepper = ({ steps, currentStep, fields, onSelect }) => {
 const useStyles = createStyles((colors) => ({
   steps: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   step: { flex: 1, gap: 2 },
+  label: { letterSpacing: -0.3 },
   track: { flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, height: 2, backgroundColor: colors.divider },
   passedLine: { backgroundColor: colors.primary },

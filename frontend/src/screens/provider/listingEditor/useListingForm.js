@@ -68,9 +68,13 @@ export const useListingForm = (listingId, listing) => {
     [],
   );
 
+  // The server names the locality of a pin, which may have been moved into another one.
+  const isPinSaved =
+    values.lat !== null && listing?.lat === values.lat && listing.lng === values.lng;
+
   return {
     form,
-    fields: toListingFields(values),
+    fields: { ...toListingFields(values), ...(isPinSaved && { locality: listing.locality }) },
     isDraft,
     hasEdits: edits !== null,
     saveError: edits && saveListing.error,

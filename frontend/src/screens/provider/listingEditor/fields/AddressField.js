@@ -1,10 +1,11 @@
 import { completeAddress } from '@chalklane/common/listings/address';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Field } from '../../../../components/forms';
 import { PinPicker } from '../../../../components/maps/PinPicker';
-import { Button, Input, Notice } from '../../../../components/ui';
+import { Button, Input, Notice, Row } from '../../../../components/ui';
+import { useServices } from '../../../../context/ServicesContext';
 import { useToast } from '../../../../context/ToastContext';
 import { useLocateDevice } from '../../../../hooks/places';
 import { AddressMatches } from './AddressMatches';
@@ -19,7 +20,11 @@ const ConfirmedPlace = ({ locality, locationApproximate }) =>
       message="Add your locality or PIN code, or use your current location, so that distances are exact."
     />
   ) : (
-    <Notice tone="success" title={`Placed in ${locality}`} />
+    <Notice
+      tone="success"
+      title={`Placed in ${locality}`}
+      message="Distances are measured from your pin."
+    />
   );
 
 /** The address and its pin, which comes from a matched place, from GPS or from the map. */
@@ -31,6 +36,8 @@ export const AddressField = ({ form, fields, onPlaceChange }) => {
     fieldState,
   } = useController({ control: form.control, name: 'address' });
   const [previousPin, setPreviousPin] = useState(null);
+  const hasMap = useServices().map.isAvailable;
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const { lat, lng, locality, locationApproximate } = fields;
   const pin = lat === null ? null : { lat, lng, locality, locationApproximate };
 
@@ -39,7 +46,7 @@ export const AddressField = ({ form, fields, onPlaceChange }) => {
   };
 
   const changeAddress = (text) => {
-    setAddress(text);
+    setAddress(text.replace(/\s*\n\s*/g, ', '));
     if (!pin) return;
     setPreviousPin(pin);
     setPin(NO_PIN);
@@ -75,16 +82,14 @@ export const AddressField = ({ form, fields, onPlaceChange }) => {
           autoCapitalize="words"
           autoComplete="street-address"
           autoCorrect={false}
+          multiline
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+          inputStyle={styles.input}
         />
       </Field>
       {pin ? (
-        <>
-          <ConfirmedPlace {...pin} />
-          <PinPicker
-            point={pin}
-            onChange={(point) => setPin({ ...point, locationApproximate: false })}
-          />
-        </>
+        <ConfirmedPlace {...pin} />
       ) : (
         <>
           {previousPin && (
@@ -102,13 +107,37 @@ export const AddressField = ({ form, fields, onPlaceChange }) => {
           />
         </>
       )}
-      <Button
-        title="Use my current location"
-        icon="locate"
-        variant="secondary"
-        loading={locateDevice.isPending}
-        onPress={selectDevicePlace}
-      />
+      {pin && isMapOpen && (
+        <PinPicker
+          point={pin}
+          onChange={(point) =>
+            setPin({ lat: point.lat, lng: point.lng, locationApproximate: false })
+          }
+        />
+      )}
+      <Row wrap>
+        <Button
+          title="Use my location"
+          icon="locate"
+          variant="secondary"
+          size="small"
+          loading={locateDevice.isPending}
+          onPress={selectDevicePlace}
+          style={styles.button}
+        />
+        {pin && hasMap && !isMapOpen && (
+          <Button
+            title="Move the pin"
+            icon="map-outline"
+            variant="secondary"
+            size="small"
+            onPress={() => setIsMapOpen(true)}
+            style={styles.button}
+          />
+        )}
+      </Row>
     </>
   );
 };
+
+const styles = StyleSheet.create({ input: { minHeight: 68 }, button: { flexGrow: 1 } });

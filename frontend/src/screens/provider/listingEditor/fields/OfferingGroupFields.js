@@ -5,6 +5,7 @@ import {
   getCategory,
   MEDIUMS,
   pickEntries,
+  SCHOOL_EXAMS,
   SKILL_LEVELS,
   toOptions,
 } from '@chalklane/common/catalogue';
@@ -80,7 +81,7 @@ export const OfferingGroupFields = ({ group, error, onChange }) => {
           />
           <ExpandableChips
             label="Entrance exams"
-            entries={EXAMS}
+            entries={pickEntries(EXAMS, [...new Set([...SCHOOL_EXAMS, ...group.exams])])}
             initialCount={3}
             isOptional
             {...bindProperty('exams')}

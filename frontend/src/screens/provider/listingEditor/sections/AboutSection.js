@@ -1,6 +1,7 @@
 import { AGE_GROUPS, CLASS_FORMATS, GENDERS, toOptions } from '@chalklane/common/catalogue';
 import { isDetailRelevant } from '@chalklane/common/listings/details';
 import { LISTING_LIMITS } from '@chalklane/common/schemas/listingFields';
+import { StyleSheet } from 'react-native';
 import {
   ChipsField,
   NumberField,
@@ -38,6 +39,7 @@ export const AboutSection = ({ form, fields }) => (
       placeholder="How you teach, whom it suits, and what a class is like"
       characterLimit={LISTING_LIMITS.aboutLength}
       multiline
+      inputStyle={styles.about}
     />
     <TextField
       form={form}
@@ -65,3 +67,5 @@ export const AboutSection = ({ form, fields }) => (
     />
   </>
 );
+
+const styles = StyleSheet.create({ about: { minHeight: 148 } });

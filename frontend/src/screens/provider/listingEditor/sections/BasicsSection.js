@@ -6,14 +6,15 @@ import { useAuth } from '../../../../context/AuthContext';
 import { useConfirm } from '../../../../context/DialogContext';
 import { CategoryTiles } from '../fields/CategoryTiles';
 
-export const BasicsSection = ({ form, fields }) => {
+export const BasicsSection = ({ form, fields, isDraft }) => {
   const { user } = useAuth();
   const confirmAction = useConfirm();
 
   const changeType = (type) => {
     form.setValue('type', type);
     // Once an address is entered, only its own switch may make it public.
-    if (fields.address === '') form.setValue('addressPrivate', isAddressPrivateByDefault(type));
+    const isPrivate = isAddressPrivateByDefault(type);
+    if (isDraft && (isPrivate || fields.address === '')) form.setValue('addressPrivate', isPrivate);
   };
 
   const changeCategory = async (category) => {

@@ -1,4 +1,4 @@
-import { FEE_PERIODS, toOptions } from '@chalklane/common/catalogue';
+import { FEE_PERIODS } from '@chalklane/common/catalogue';
 import { DEFAULT_FEE_TITLES } from '@chalklane/common/listings/feePlans';
 import { BLANK_FEE_PLAN } from '@chalklane/common/listings/formValues';
 import { LISTING_LIMITS } from '@chalklane/common/schemas/listingFields';
@@ -9,6 +9,11 @@ import { CurrencySheet } from '../fields/CurrencySheet';
 import { PresetRow } from '../fields/PresetRow';
 import { RepeatedCards } from '../fields/RepeatedCards';
 import { setCurrency } from '../fields/setCurrency';
+
+const PERIOD_OPTIONS = FEE_PERIODS.map(({ key, shortLabel }) => ({
+  value: key,
+  label: shortLabel,
+}));
 
 export const FeesSection = ({ form, fields: { currency }, listing }) => {
   const {
@@ -38,8 +43,8 @@ export const FeesSection = ({ form, fields: { currency }, listing }) => {
             <ChipsField
               form={form}
               name={`feePlans.${index}.period`}
-              label="Charged"
-              options={toOptions(FEE_PERIODS)}
+              label="Charged per"
+              options={PERIOD_OPTIONS}
             />
             <TextField
               form={form}

@@ -51,12 +51,12 @@ const REQUIRED_SECTIONS = [
     fields: ['subcategories', 'offerings'],
     heading: {
       title: 'What do you teach?',
-      description: 'Learners find you by what you choose here.',
+      description: 'Learners search by these.',
     },
     categoryHeadings: {
       preschool: {
         title: 'Which levels do you offer?',
-        description: 'Parents find you by what you choose here.',
+        description: 'Parents search by these.',
       },
     },
     summarize: (fields) => describeOfferings(listAllOfferings(fields)).join('\n'),
@@ -82,7 +82,7 @@ const REQUIRED_SECTIONS = [
     fields: ['timings', 'timeZone'],
     heading: {
       title: 'When are your classes?',
-      description: 'Choose all the days that share the same hours.',
+      description: 'Choose the days with the same hours.',
     },
     summarize: ({ timings }) =>
       groupTimings(timings)
@@ -113,7 +113,7 @@ const OPTIONAL_SECTIONS = [
     fields: ['photos'],
     heading: {
       title: 'Show your classes',
-      description: 'The first photo is your cover. Tap one to move or remove it.',
+      description: 'Tap a photo to move or remove it.',
     },
     summarize: ({ photos }) => photos.length > 0 && formatCount(photos.length, 'photo'),
     Component: PhotosSection,
@@ -133,7 +133,7 @@ const OPTIONAL_SECTIONS = [
       'contactPhone',
     ],
     heading: {
-      title: 'What should parents know?',
+      title: 'What should learners know?',
       description: 'All of this is optional, and often asked.',
     },
     summarize: ({ about, qualifications, experienceYears, freeDemo }) =>
