@@ -15,12 +15,21 @@ const showSubmitError = (form, error) => {
   if (fieldErrors.length === 0) form.setError('root', { message: error.message });
 };
 
+// The second press of a double tap can arrive before the button has rendered as disabled.
+const submittingControls = new WeakSet();
+
 /** Returns a press handler that validates `form`, awaits `onSubmit(values)` and shows its error. */
-export const createSubmitHandler = (form, onSubmit) =>
-  form.handleSubmit(async (values) => {
+export const createSubmitHandler = (form, onSubmit) => {
+  const submitForm = form.handleSubmit(async (values) => {
     try {
       await onSubmit(values);
     } catch (error) {
       showSubmitError(form, error);
     }
   });
+  return async () => {
+    if (submittingControls.has(form.control)) return;
+    submittingControls.add(form.control);
+    await submitForm().finally(() => submittingControls.delete(form.control));
+  };
+};
