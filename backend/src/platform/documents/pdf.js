@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
-const { resolve: resolveModule } = createRequire(import.meta.url);
+const require = createRequire(import.meta.url);
 
 // pdfkit has no font fallback, so text is drawn in runs, each in the font of its script.
 const NOTO_SCRIPTS = [
@@ -32,19 +32,28 @@ const getFontPath = (script, isBold) => {
   const weight = isBold ? '600SemiBold' : '400Regular';
   const packageName = script ? `noto-sans-${script.toLowerCase()}` : 'inter';
   const family = script ? `NotoSans${script}` : 'Inter';
-  return resolveModule(`@expo-google-fonts/${packageName}/${weight}/${family}_${weight}.ttf`);
+  return require.resolve(`@expo-google-fonts/${packageName}/${weight}/${family}_${weight}.ttf`);
+};
+
+const fontsByPath = new Map();
+
+/** Parsing a font costs several times as much as drawing a page, so documents share parsed fonts. */
+const loadFont = (script, isBold) => {
+  const path = getFontPath(script, isBold);
+  if (!fontsByPath.has(path)) fontsByPath.set(path, require('fontkit').openSync(path));
+  return fontsByPath.get(path);
 };
 
 const measureRuns = (pdf, text, { size, isBold }) =>
   [...text.matchAll(RUN_PATTERN)].map((match) => {
-    const fontPath = getFontPath(
+    const font = loadFont(
       NOTO_SCRIPTS.find((script) => match.groups[script]),
       isBold,
     );
     return {
       text: match[0],
-      fontPath,
-      width: pdf.font(fontPath).fontSize(size).widthOfString(match[0]),
+      font,
+      width: pdf.font(font).fontSize(size).widthOfString(match[0]),
     };
   });
 
@@ -101,7 +110,7 @@ export const drawText = (pdf, text, options) => {
     const baselineY = y + size + lineIndex * size * LINE_HEIGHT;
     for (const run of measureRuns(pdf, line, style)) {
       pdf
-        .font(run.fontPath)
+        .font(run.font)
         .text(run.text, runX, baselineY, { lineBreak: false, baseline: 'alphabetic' });
       runX += run.width;
     }
