@@ -1,11 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
+import { ApiError } from '../api/ApiError';
 import * as batchesApi from '../api/batches';
+import { useInvalidatingMutation } from './queryHelpers';
 
 export const batchKeys = {
   all: ['batches'],
   list: ['batches', 'list'],
   roster: (batchId) => ['batches', 'roster', batchId],
 };
+
+const DEPENDENT_KEYS = [
+  batchKeys.all,
+  ['students'],
+  ['attendance'],
+  ['fees'],
+  ['leads'],
+  ['updates'],
+  ['dashboard'],
+];
 
 export const getBatchesOptions = () => ({
   queryKey: batchKeys.list,
@@ -20,9 +32,30 @@ export const getRosterOptions = (batchId) => ({
 /** `data.items` holds every batch of the provider, of all listings, archived ones last. */
 export const useBatches = () => useQuery(getBatchesOptions());
 
+/** Reads one batch from the list. A batch that the fetched list lacks is reported as a 404. */
+export const useBatch = (batchId) => {
+  const query = useBatches();
+  const data = query.data?.items.find(({ id }) => id === batchId);
+  const isMissing = !data && query.isSuccess && query.fetchStatus === 'idle';
+  const error = isMissing
+    ? new ApiError({ code: 'not_found', message: 'Not found' }, 404)
+    : query.error;
+  return { ...query, data, error };
+};
+
 /** `data.items` holds every enrolment of the batch, ended ones too. It waits for a `batchId`. */
 export const useRoster = (batchId) =>
   useQuery({ ...getRosterOptions(batchId), enabled: Boolean(batchId) });
+
+/** A mutation that changes a batch or its students. */
+export const useRosterMutation = (sendRequest) =>
+  useInvalidatingMutation(sendRequest, DEPENDENT_KEYS);
+
+/** A mutation of the batch's fields. Without `batchId`, it creates the batch. */
+export const useSaveBatch = (batchId) =>
+  useRosterMutation((fields) =>
+    batchId ? batchesApi.updateBatch(batchId, fields) : batchesApi.createBatch(fields),
+  );
 
 /** Caches the batch list and every roster, so that a batch that was never opened works offline. */
 export const prefetchBatchData = async (queryClient) => {
@@ -31,8 +64,6 @@ export const prefetchBatchData = async (queryClient) => {
   do {
     const requestedAt = Date.now();
     const page = await batchesApi.listRosters(cursor);
-    // Signing out empties the cache; a reply that arrives afterwards must not refill it.
-    if (!queryClient.getQueryData(batchKeys.list)) return;
     for (const { batchId, enrolments } of page.items) {
       const queryKey = batchKeys.roster(batchId);
       const hasNewerData = queryClient.getQueryState(queryKey)?.dataUpdatedAt > requestedAt;

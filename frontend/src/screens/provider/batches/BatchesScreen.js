@@ -1,0 +1,103 @@
+import { joinCaption } from '@chalklane/common/text';
+import { useState } from 'react';
+import { ShortcutBar } from '../../../components/batches/ShortcutBar';
+import { Screen } from '../../../components/layout';
+import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
+import { List } from '../../../components/lists/List';
+import { Card, Fab, SegmentedControl } from '../../../components/ui';
+import { useListingScope } from '../../../context/ListingScopeContext';
+import { useBatches } from '../../../hooks/batches';
+import { useListingLocale } from '../../../hooks/useListingLocale';
+import { useWeekAgenda } from '../../../hooks/useWeekAgenda';
+import { AgendaDay } from './AgendaDay';
+import { BatchCard } from './BatchCard';
+
+const VIEWS = [
+  { value: 'running', label: 'Running' },
+  { value: 'week', label: 'Week' },
+  { value: 'archived', label: 'Archived' },
+];
+
+const SHORTCUTS = [
+  { screen: 'Students', label: 'Students', icon: 'people-outline', tone: 'tuition' },
+  {
+    screen: 'AttendanceInsights',
+    label: 'Attendance',
+    icon: 'stats-chart-outline',
+    tone: 'success',
+  },
+  { screen: 'Holidays', label: 'Holidays', icon: 'sunny-outline', tone: 'fitness' },
+];
+
+const NO_ARCHIVED_BATCHES = {
+  icon: 'archive-outline',
+  tone: 'muted',
+  title: 'Nothing archived',
+  message: 'Archive a batch when it ends. Its students, attendance and fees are kept.',
+};
+
+export const BatchesScreen = ({ navigation }) => {
+  const { listings, listingId, activeListing } = useListingScope();
+  const { today } = useListingLocale(activeListing?.id);
+  const query = useBatches();
+  const [view, setView] = useState('running');
+
+  const scopedBatches = (query.data?.items ?? []).filter(
+    (batch) => !listingId || batch.listingId === listingId,
+  );
+  const hasBatches = scopedBatches.length > 0;
+  const batches = scopedBatches.filter(({ archived }) => archived === (view === 'archived'));
+  const agendaDays = useWeekAgenda(view === 'week' ? batches : [], today);
+
+  const openEditor = () => navigation.navigate('BatchEditor');
+  const openBatch = ({ id }) => navigation.navigate('Batch', { batchId: id });
+  const describeBatch = (batch) => {
+    const showsListing = listings.length > 1 && !listingId;
+    const listing = listings.find(({ id }) => id === batch.listingId);
+    return joinCaption([batch.subject, showsListing && listing?.name]);
+  };
+
+  const renderItem = ({ item }) =>
+    view === 'week' ? (
+      <AgendaDay day={item} describeBatch={describeBatch} onOpenBatch={openBatch} />
+    ) : (
+      <BatchCard batch={item} caption={describeBatch(item)} onPress={() => openBatch(item)} />
+    );
+
+  const noRunningBatches = {
+    icon: 'people-outline',
+    title: hasBatches ? 'No running batches' : 'No batches yet',
+    message:
+      'A batch is a group that meets at a set time. Add one to take attendance and track fees.',
+    action: { title: 'Create a batch', onPress: openEditor },
+  };
+  const header = (
+    <>
+      <Card>
+        <ShortcutBar
+          shortcuts={SHORTCUTS.map((shortcut) => ({
+            ...shortcut,
+            onPress: () => navigation.navigate(shortcut.screen),
+          }))}
+        />
+      </Card>
+      <SegmentedControl options={VIEWS} value={view} onChange={setView} />
+    </>
+  );
+
+  return (
+    <Screen title="Batches">
+      <ListingSwitcher allowsAll />
+      <List
+        key={view}
+        query={query}
+        items={view === 'week' ? agendaDays : batches}
+        renderItem={renderItem}
+        header={hasBatches ? header : undefined}
+        empty={hasBatches && view === 'archived' ? NO_ARCHIVED_BATCHES : noRunningBatches}
+        hasFab
+      />
+      {hasBatches && <Fab label="Add a batch" onPress={openEditor} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,110 @@
+import { leadConversionSchema } from '@chalklane/common/schemas/batches';
+import { useWatch } from 'react-hook-form';
+import { BatchChoiceField } from '../../../components/batches/BatchChoiceField';
+import {
+  ChipSelect,
+  DateField,
+  FormScreen,
+  TextField,
+  useSchemaForm,
+} from '../../../components/forms';
+import { QueryScreen, Screen } from '../../../components/layout';
+import { EmptyState } from '../../../components/ui';
+import { useToast } from '../../../context/ToastContext';
+import { useBatches } from '../../../hooks/batches';
+import { useConvertLead } from '../../../hooks/enrolments';
+import { useLead } from '../../../hooks/leads';
+import { useStudents } from '../../../hooks/students';
+import { useListingLocale } from '../../../hooks/useListingLocale';
+
+const TITLE = 'Convert to student';
+
+/** Offers the learner's existing students. The server matches them by name. */
+const FamilyChips = ({ form, lead: { listingId, learnerId } }) => {
+  const students = useStudents({ listingId, learnerId, q: '', filter: 'all' }).data?.items ?? [];
+  const studentName = useWatch({ control: form.control, name: 'studentName' });
+  if (students.length === 0) return null;
+  return (
+    <ChipSelect
+      label="Already with you"
+      hint="Choose one to add a second batch, or type a new name for a sibling"
+      options={students.map(({ name }) => ({ value: name, label: name }))}
+      value={studentName}
+      onChange={(name) => form.setValue('studentName', name, { shouldValidate: true })}
+    />
+  );
+};
+
+const ConversionForm = ({ navigation, lead, batches }) => {
+  const { today } = useListingLocale(lead.listingId);
+  const form = useSchemaForm(leadConversionSchema, {
+    studentName: lead.studentName || lead.learnerName,
+    batchId: batches.length === 1 ? batches[0].id : null,
+    joinedAt: today,
+  });
+  const convertLead = useConvertLead(lead.id);
+  const { showToast } = useToast();
+
+  const enrolStudent = async (values) => {
+    const { studentName, batchId } = await convertLead.mutateAsync(values);
+    showToast(`${studentName} added to ${batches.find(({ id }) => id === batchId).name}`);
+    navigation.goBack();
+  };
+
+  return (
+    <FormScreen
+      title={TITLE}
+      subtitle={`Enquiry from ${lead.learnerName}`}
+      form={form}
+      submitLabel="Add to batch"
+      onSubmit={enrolStudent}
+    >
+      <TextField
+        form={form}
+        name="studentName"
+        label="Student’s name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        hint={`${lead.learnerName} will see this student’s attendance, fees and updates`}
+      />
+      <FamilyChips form={form} lead={lead} />
+      <DateField form={form} name="joinedAt" label="Joining date" />
+      <BatchChoiceField form={form} batches={batches} />
+    </FormScreen>
+  );
+};
+
+const LeadConversion = ({ navigation, lead, allBatches }) => {
+  const { listingId } = lead;
+  const batches = allBatches.filter((batch) => batch.listingId === listingId && !batch.archived);
+  if (batches.length > 0)
+    return <ConversionForm navigation={navigation} lead={lead} batches={batches} />;
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon="people-outline"
+        title="Create a batch first"
+        message="Every student is in a batch, even if it is a batch of one."
+        action={{
+          title: 'Create a batch',
+          onPress: () => navigation.navigate('BatchEditor', { listingId }),
+        }}
+      />
+    </Screen>
+  );
+};
+
+export const ConvertLeadScreen = ({ navigation, route }) => {
+  const leadQuery = useLead(route.params.leadId);
+  const batchesQuery = useBatches();
+  return (
+    <QueryScreen title={TITLE} query={leadQuery}>
+      {(lead) => (
+        <QueryScreen title={TITLE} query={batchesQuery}>
+          {({ items }) => <LeadConversion navigation={navigation} lead={lead} allBatches={items} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  );
+};
