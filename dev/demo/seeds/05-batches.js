@@ -113,12 +113,11 @@ const buildLearnerChildren = (batches, { accounts: { learner }, tutorListing }) 
 /** Links the converted `lead` to the learner's child of that name, or enrols a new student. */
 const addConvertedStudent = (students, batches, lead) => {
   const { id: leadId, listingId, learnerId } = lead;
-  const name = lead.studentName ?? lead.learnerName;
+  const [parentName, familyName] = lead.learnerName.split(' ');
+  const name = `${lead.studentName ?? parentName} ${familyName}`;
   const child = students.find(
     (student) =>
-      student.learnerId === learnerId &&
-      student.listingId === listingId &&
-      student.name.startsWith(name),
+      student.learnerId === learnerId && student.listingId === listingId && student.name === name,
   );
   const batch = batches.findLast((other) => other.listingId === listingId && !other.archived);
   if (child) {
