@@ -11,8 +11,6 @@ export const findReport = (db, id) => selectReports(db).where('r.id', id).first(
 
 export const findMatchingReport = (db, columns) => db('reports').where(columns).first();
 
-export const lockReport = (db, id) => db('reports').where({ id }).forUpdate().first();
-
 export const listOpenReports = (db, cursor) =>
   fetchPageByTimestamp(selectReports(db).whereNull('r.resolvedAt'), {
     table: 'r',
