@@ -1,3 +1,4 @@
+import { enqueueJob } from '../../platform/jobs.js';
 import { listUploadsOfOwner } from './queries.js';
 import { getUploadUrl } from './service.js';
 
@@ -8,3 +9,6 @@ export const exportPersonalData = async (context, user) => ({
     createdAt,
   })),
 });
+
+/** Files cannot be rolled back, so a job deletes them once the account's deletion has committed. */
+export const deletePersonalData = (context) => enqueueJob(context, 'deleteUnusedUploads', {});

@@ -23,7 +23,7 @@ const toValidationError = ({ validation, validationContext }) => {
   return new ValidationError(fields);
 };
 
-const toApiError = (error) => {
+export const toApiError = (error) => {
   if (error instanceof ApiError) return error;
   // A malformed id names no record, like a missing one.
   if (error.validationContext === 'params') return new NotFoundError();

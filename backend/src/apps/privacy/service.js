@@ -1,0 +1,51 @@
+import { HOUR_MS } from '@chalklane/common/durations';
+import { formatCount } from '@chalklane/common/text';
+import { importDomainModules } from '../../domains.js';
+import { runInTransaction } from '../../platform/context.js';
+import { consumeRateLimit } from '../../platform/rateLimits.js';
+import { consumeSignInCode, deleteUser, findUserByEmail, lockUser } from '../accounts/service.js';
+
+const EXPORTS_PER_USER = {
+  name: 'dataExportsPerUser',
+  max: 5,
+  windowMs: HOUR_MS,
+  message: 'You can download your data five times an hour. Please try again later.',
+};
+
+/** Calls `functionName` of each domain's `personalData.js` that exports it, and lists the results. */
+const callDomains = async (functionName, context, user) => {
+  const results = [];
+  for (const module of await importDomainModules('personalData.js')) {
+    if (module[functionName]) results.push(await module[functionName](context, user));
+  }
+  return results;
+};
+
+export const exportAccount = async (context, user) => {
+  await consumeRateLimit(context, EXPORTS_PER_USER, user.id);
+  const sections = await callDomains('exportPersonalData', context, user);
+  return Object.assign({ exportedAt: context.clock.now() }, ...sections);
+};
+
+/** Lists what a deletion would remove, as phrases such as "3 reviews". */
+export const describeDeletion = async (context, user) =>
+  (await callDomains('countPersonalData', context, user))
+    .flat()
+    .filter(({ count }) => count > 0)
+    .map(({ count, singular, plural }) => formatCount(count, singular, plural));
+
+/** Runs in the caller's transaction. The lock stops new rows from referring to the user meanwhile. */
+export const deleteAccount = async (context, user) => {
+  await lockUser(context, user.id);
+  await callDomains('deletePersonalData', context, user);
+  await deleteUser(context, user.id);
+};
+
+export const deleteAccountWithCode = async (context, credentials) => {
+  await consumeSignInCode(context, credentials);
+  const user = await findUserByEmail(context, credentials.email);
+  if (user)
+    await runInTransaction(context, (transactionContext) =>
+      deleteAccount(transactionContext, user),
+    );
+};
