@@ -83,3 +83,9 @@ export const downloadBytes = async (url, params) =>
   new Uint8Array(
     await client.get(url, { params, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
   );
+
+/** Returns an image source for the API path `url`, which needs sign-in. */
+export const getAuthorizedSource = (url) => ({
+  uri: client.getUri({ url }),
+  headers: { Authorization: authorizationHeader },
+});

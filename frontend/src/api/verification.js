@@ -20,3 +20,5 @@ export const approveRequest = ({ id, version }) =>
 
 export const rejectRequest = ({ id, ...rejection }) =>
   client.post(`/verification-requests/${id}/reject`, rejection);
+
+export const getDocumentPath = (uploadId) => `/uploads/${uploadId}`;

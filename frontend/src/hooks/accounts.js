@@ -33,9 +33,19 @@ export const useOperator = () =>
 export const useUpdateProfile = () =>
   useMutation({ mutationFn: accountsApi.updateProfile, onSuccess: useAuth().updateUser });
 
-/** A mutation that warns about unsent changes, then removes all of the account's data from the device. */
-export const useSignOut = () => {
+/** Returns a function that ends the session and removes all of the account's data from the device. */
+export const useClearDevice = () => {
   const { user, endSession } = useAuth();
+  const outbox = useOutbox();
+  return async () => {
+    await Promise.all([outbox.discardAll(), clearAccountValues(user.id)]);
+    await endSession();
+  };
+};
+
+/** A mutation that warns about unsent changes, then signs out. */
+export const useSignOut = () => {
+  const clearDevice = useClearDevice();
   const outbox = useOutbox();
   const confirmAction = useConfirm();
 
@@ -54,8 +64,7 @@ export const useSignOut = () => {
       if (unsentCount > 0 && !(await confirmDiscard(unsentCount))) return;
       // Offline, the token is only deleted from the device, and expires on the server.
       await accountsApi.revokeSession().catch(() => {});
-      await Promise.all([outbox.discardAll(), clearAccountValues(user.id)]);
-      await endSession();
+      await clearDevice();
     },
   });
 };

@@ -1,8 +1,16 @@
+import { MAX_UPLOAD_BYTES } from '@chalklane/common/schemas/uploads';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { getAuthorizedSource } from '../api/client';
 import * as verificationApi from '../api/verification';
+import { pickDocument } from '../services/documents';
 import { TRANSIENT_QUERY, useInvalidatingMutation, usePagedQuery } from './queryHelpers';
+import { useUploadFile } from './uploads';
+import { useShareDownload } from './useShareDownload';
 
 const ROOT_KEY = ['verification'];
+
+const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
 
 export const useBadge = (listingId) =>
   useQuery({
@@ -16,6 +24,34 @@ export const useVerificationState = (listingId) =>
     queryKey: ['listings', 'verification', listingId],
     queryFn: () => verificationApi.getVerificationState(listingId),
   });
+
+/** A mutation of a document kind that picks and uploads a file. It resolves to null if cancelled. */
+export const usePickDocument = () => {
+  const uploadFile = useUploadFile();
+  return useMutation({
+    async mutationFn(kind) {
+      const file = await pickDocument({ mimeTypes: DOCUMENT_TYPES, maxBytes: MAX_UPLOAD_BYTES });
+      if (!file) return null;
+      const upload = await uploadFile.mutateAsync({ ...file, kind: 'document' });
+      return { uploadId: upload.id, kind, fileName: file.fileName };
+    },
+  });
+};
+
+/** `imageSource` is null for a PDF. */
+export const useDocumentFile = ({ uploadId, kind, contentType }) => {
+  const download = useShareDownload();
+  const isImage = contentType.startsWith('image/');
+  const url = verificationApi.getDocumentPath(uploadId);
+  // The uploader chose `fileName`, so its extension must not decide which app opens the file.
+  const fileName = `${kind}.${isImage ? 'jpg' : 'pdf'}`;
+  const imageSource = useMemo(() => (isImage ? getAuthorizedSource(url) : null), [isImage, url]);
+  return {
+    imageSource,
+    isOpening: download.isPending,
+    openDocument: () => download.mutate({ url, fileName, mimeType: contentType }),
+  };
+};
 
 /** Sends `documents` as a new request, or in place of the pending request's documents. */
 export const useSubmitDocuments = (listingId, hasPendingRequest) => {
