@@ -7,6 +7,12 @@ const PRAISE_BY_CATEGORY = {
     'The syllabus was finished early, which left a full month for revision.',
     'The notes are short and clear, and much easier to revise from than the textbook.',
     'Weak areas were spotted in the first two weeks and worked on one at a time.',
+    'My son used to dread homework. Now he finishes it before we ask.',
+    'Mock exams are marked the way the board marks them, so there were no surprises.',
+    'Nothing is learnt by rote. They are asked to explain each step aloud.',
+    'We joined in the middle of the year, and extra time was given to catch up.',
+    'My daughter is shy, and this is the first class where she asks questions.',
+    'Strict about homework, but kind about mistakes.',
     'Scores have gone up steadily over six months, without any pressure.',
   ],
   hobby: [
@@ -45,6 +51,12 @@ const CLOSING_PRAISE = [
   'We have already recommended it to our neighbours.',
   'Missed classes are made up without any fuss.',
   'Messages are answered the same day.',
+  'Worth every bit of the fee.',
+  'We’ll be continuing next year.',
+  'Our younger one is joining too.',
+  'Feedback is honest and specific.',
+  'I only wish we had started sooner.',
+  'Everyone gets attention, even on busy days.',
   'Glad to have found this so close to home.',
 ];
 

@@ -15,7 +15,7 @@ defineTour([
   {
     name: 'search-suggestions',
     account,
-    navigate: (page) => getField(page, 'Search').fill('ma'),
+    navigate: (page) => getField(page, 'Search').fill('mat'),
     expectedText: 'Tutors and centres',
   },
   { name: 'results', account, path: '/results?q=10th cbse maths', expectedText: /results within/ },

@@ -1,5 +1,7 @@
 import { client } from './client';
 
+export const getListing = (id) => client.get(`/listings/${id}`);
+
 export const listOwnListings = () => client.get('/my/listings');
 
 export const getOwnListing = (id) => client.get(`/my/listings/${id}`);

@@ -1,5 +1,5 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
-import * as listingsApi from '../api/publicListings';
+import * as listingsApi from '../api/listings';
 
 const getListingOptions = (listingId) => ({
   queryKey: ['listings', 'public', listingId],

@@ -5,19 +5,19 @@ import { TRANSIENT_QUERY, usePagedQuery } from './queryHelpers';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useStoredState } from './useStoredState';
 
-const MIN_SUGGESTION_LENGTH = 2;
+const MIN_SUGGESTION_LENGTH = 3;
 const MAX_RECENT_SEARCH_COUNT = 6;
 const NO_SEARCHES = [];
 
 const getPointParams = (point) => ({ lat: point?.lat, lng: point?.lng });
 
 /** The closest listings. Unlike other searches it is stored, so that Home draws at once. */
-export const useNearbyListings = (point) => {
+export const useNearbyListings = (point, { isEnabled }) => {
   const params = getPointParams(point);
   return usePagedQuery({
     queryKey: ['search', 'nearby', params],
     fetchPage: (cursor) => searchApi.searchListings({ ...params, cursor }),
-    enabled: Boolean(point),
+    enabled: Boolean(point) && isEnabled,
   });
 };
 

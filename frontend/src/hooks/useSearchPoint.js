@@ -35,8 +35,10 @@ export const useHomePoint = () => {
  * @returns {{point: SearchPoint | null, isLocating: boolean}}
  */
 export const useSearchPoint = () => {
-  const { chosenPoint } = useBrowsing();
+  const { chosenPoint: lastChoice } = useBrowsing();
   const homePoint = useHomePoint();
+  // Home may have been edited since it was chosen.
+  const chosenPoint = lastChoice?.source === 'home' ? homePoint : lastChoice;
   const { data: position, isPending } = useQuery({
     queryKey: ['devicePosition'],
     queryFn: fetchDevicePosition,

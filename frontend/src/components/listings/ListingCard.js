@@ -35,6 +35,12 @@ const Badges = ({ listing: { verified, freeDemo, modes } }) => {
   );
 };
 
+const VerifiedIcon = () => (
+  <Row accessible role="img" aria-label="Verified">
+    <Icon name="shield-checkmark" size={16} color="success" />
+  </Row>
+);
+
 const CompareCheckbox = ({ listing }) => {
   const { isCompared, toggleCompared } = useComparison();
   const isChecked = isCompared(listing.id);
@@ -70,14 +76,18 @@ const ShortlistCheckbox = ({ listing }) => {
   );
 };
 
-/** A search result. `searchSummary` is passed on to the enquiry that it may lead to. */
-export const ListingCard = ({ listing, searchSummary, style }) => {
+/**
+ * A search result. `searchSummary` is passed on to the enquiry that it may lead to. `isCompact` is
+ * the map's mini card, which covers as little of the map as it can.
+ */
+export const ListingCard = ({ listing, searchSummary, isCompact, style }) => {
   const navigation = useNavigation();
   const { id: listingId, name, category, coverUrl, distanceKm, locationApproximate } = listing;
   const placeText = joinCaption([
     distanceKm !== undefined && formatDistance(distanceKm, locationApproximate),
     listing.locality?.split(',')[0],
   ]);
+  const lineCount = isCompact ? 1 : 2;
   const openDetail = () =>
     navigation.navigate('ListingDetail', { listingId, ...(searchSummary && { searchSummary }) });
 
@@ -90,13 +100,16 @@ export const ListingCard = ({ listing, searchSummary, style }) => {
               name={name}
               category={category}
               photoUrl={coverUrl}
-              style={styles.cover}
+              style={[styles.cover, isCompact && styles.compactCover]}
             />
             <Column fill gap="xs">
-              <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-                {name}
-              </Text>
-              <Text variant="small" color="muted" numberOfLines={2}>
+              <Row gap="xs" style={styles.name}>
+                <Text variant="bodyStrong" numberOfLines={lineCount}>
+                  {name}
+                </Text>
+                {isCompact && listing.verified && <VerifiedIcon />}
+              </Row>
+              <Text variant="small" color="muted" numberOfLines={lineCount}>
                 {listing.summary}
               </Text>
               <Row wrap style={styles.figures}>
@@ -107,7 +120,7 @@ export const ListingCard = ({ listing, searchSummary, style }) => {
               </Row>
             </Column>
           </Row>
-          <Badges listing={listing} />
+          {!isCompact && <Badges listing={listing} />}
         </Column>
       </Touchable>
       <Divider />
@@ -123,6 +136,7 @@ export const ListingCard = ({ listing, searchSummary, style }) => {
 const styles = StyleSheet.create({
   body: { padding: spacing.md },
   cover: { width: 80, height: 80, borderRadius: radius.control },
+  compactCover: { width: 72, height: 72 },
   name: { marginRight: spacing.xxl },
   figures: { rowGap: 0 },
   footer: { paddingLeft: spacing.md },

@@ -81,7 +81,7 @@ export const Gallery = ({ name, category, photos }) => {
 const useStyles = createStyles((colors) => ({
   designedCover: { height: 150, borderRadius: radius.card },
   frame: { aspectRatio: COVER_ASPECT_RATIO, borderRadius: radius.card, overflow: 'hidden' },
-  page: { flex: 1 },
+  page: { aspectRatio: COVER_ASPECT_RATIO },
   counter: {
     position: 'absolute',
     right: spacing.md,

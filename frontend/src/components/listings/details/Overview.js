@@ -9,6 +9,8 @@ import { Badge, Card, Column, Icon, Row, Text } from '../../ui';
 import { VerifiedBadge } from '../../verification/VerifiedBadge';
 import { IconLine } from './IconLine';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const describeRating = ({ ratingAvg, ratingCount }) =>
   ratingCount > 0
     ? { icon: 'star', value: formatRating(ratingAvg), label: formatCount(ratingCount, 'review') }
@@ -63,7 +65,11 @@ export const Overview = ({ listing, replyTimeLabel }) => {
   const styles = useStyles();
   const placeText = joinCaption([
     listing.locality && `${getListingTypeLabel(listing.type)} in ${listing.locality}`,
-    distanceKm !== undefined && `${formatDistance(distanceKm, listing.locationApproximate)} away`,
+    distanceKm !== undefined &&
+      `${formatDistance(distanceKm, listing.locationApproximate)} away`.replaceAll(
+        ' ',
+        NO_BREAK_SPACE,
+      ),
   ]);
   return (
     <Column gap="md">

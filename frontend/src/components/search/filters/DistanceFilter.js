@@ -2,7 +2,7 @@ import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@chalklane/common/schemas/search';
 import { useController } from 'react-hook-form';
 import { Chip, ChipGroup, Column, IconButton, Row, Text } from '../../ui';
 
-const PRESET_RADII_KM = [MIN_RADIUS_KM, 3, 5, 10, 25, MAX_RADIUS_KM];
+const PRESET_RADII_KM = [3, 5, 10, 25, MAX_RADIUS_KM];
 
 export const DistanceFilter = ({ form }) => {
   const { value: radius, onChange } = useController({

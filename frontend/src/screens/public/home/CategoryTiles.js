@@ -22,7 +22,11 @@ const CategoryTile = ({ category: { key, label, description, icon }, isLarge, on
         <Icon name={icon} color="onPrimary" />
       </View>
       <Column>
-        <Text variant={isLarge ? 'bodyStrong' : 'smallStrong'} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={isLarge ? 'bodyStrong' : 'smallStrong'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {label}
         </Text>
         {isLarge && (

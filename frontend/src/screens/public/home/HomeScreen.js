@@ -1,4 +1,5 @@
 import { readSearchState, toSearchParams } from '@chalklane/common/search/searchState';
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Screen, ScrollBody } from '../../../components/layout';
 import { CompareBar } from '../../../components/listings/CompareBar';
@@ -44,7 +45,7 @@ const NearbyHeading = ({ onOpenMap }) => (
 export const HomeScreen = ({ navigation }) => {
   const { user } = useAuth();
   const { point } = useSearchPoint();
-  const nearbyQuery = useNearbyListings(point);
+  const nearbyQuery = useNearbyListings(point, { isEnabled: useIsFocused() });
   const openResults = (params) => navigation.navigate('Results', params);
   const searchForText = (q) => openResults({ q });
 

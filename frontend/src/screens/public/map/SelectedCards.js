@@ -11,6 +11,8 @@ export const SelectedCards = ({ listings, count, searchSummary }) => {
   const cardWidth = rowWidth - 2 * spacing.lg - (count > 1 ? spacing.lg : 0);
   return (
     <ScrollView
+      role="group"
+      aria-label="Selected listings"
       horizontal
       showsHorizontalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
@@ -22,6 +24,7 @@ export const SelectedCards = ({ listings, count, searchSummary }) => {
             key={listing.id}
             listing={listing}
             searchSummary={searchSummary}
+            isCompact
             style={{ width: cardWidth }}
           />
         ))}

@@ -1,3 +1,0 @@
-import { client } from './client';
-
-export const getListing = (id) => client.get(`/listings/${id}`);
