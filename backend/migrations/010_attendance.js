@@ -35,6 +35,10 @@ export const up = (db) =>
       primary key (enrolment_id, date)
     );
 
+    create table absence_alert_opt_outs (
+      user_id uuid primary key references users on delete cascade
+    );
+
     create table attendance_settings (
       user_id uuid primary key references users on delete cascade,
       threshold_percent integer not null check (threshold_percent between 1 and 100)
@@ -117,7 +121,7 @@ export const up = (db) =>
 export const down = (db) =>
   db.raw(`
     drop table daily_attendance_totals, enrolment_attendance_totals, calendar_entries,
-      attendance_settings, absence_alerts, attendance_changes, attendance;
+      attendance_settings, absence_alert_opt_outs, absence_alerts, attendance_changes, attendance;
     drop function update_attendance_totals;
     drop domain attendance_mark;
   `);

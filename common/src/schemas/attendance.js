@@ -100,6 +100,8 @@ export const newCalendarEntrySchema = z.discriminatedUnion('kind', [
 
 export const attendanceSettingsSchema = z.object({ thresholdPercent: z.int().min(1).max(100) });
 
+export const absenceAlertSettingSchema = z.object({ enabled: z.boolean() });
+
 export const calendarEntrySchema = z.object({
   id: idSchema,
   kind: z.enum(['holiday', 'cancellation', 'extra', 'leave']),

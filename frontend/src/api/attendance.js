@@ -27,3 +27,7 @@ export const createCalendarEntry = (entry) => client.post('/calendar-entries', e
 export const deleteCalendarEntry = (id) => client.delete(`/calendar-entries/${id}`);
 
 export const listMyClasses = () => client.get('/my/classes');
+
+export const getAbsenceAlertSetting = () => client.get('/my/absence-alerts');
+
+export const updateAbsenceAlertSetting = (setting) => client.put('/my/absence-alerts', setting);

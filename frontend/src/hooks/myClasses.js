@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { listMyClasses } from '../api/attendance';
+import * as attendanceApi from '../api/attendance';
+
+const ALERT_SETTING_KEY = ['attendance', 'alertSetting'];
 
 const SECTION_ROOTS = ['myClasses', 'fees', 'updates'];
 
@@ -20,7 +22,18 @@ export const useMyClasses = () => {
     }, [queryClient]),
   );
   return {
-    query: useQuery({ queryKey: ['myClasses'], queryFn: listMyClasses }),
+    query: useQuery({ queryKey: ['myClasses'], queryFn: attendanceApi.listMyClasses }),
     refreshSections: () => queryClient.refetchQueries(SECTION_QUERIES),
   };
+};
+
+export const useAbsenceAlertSetting = () =>
+  useQuery({ queryKey: ALERT_SETTING_KEY, queryFn: attendanceApi.getAbsenceAlertSetting });
+
+export const useUpdateAbsenceAlertSetting = () => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: attendanceApi.updateAbsenceAlertSetting,
+    onSuccess: (_reply, setting) => queryClient.setQueryData(ALERT_SETTING_KEY, setting),
+  });
 };

@@ -14,6 +14,7 @@ export const claimAbsenceAlerts = (db, { enrolmentIds, date, markedAt }) =>
        join listings l on l.id = b.listing_id
        where a.enrolment_id = any(:enrolmentIds) and a.date = :date and a.mark = 'absent'
          and a.marked_at <= :markedAt and s.learner_id is not null
+         and not exists (select from absence_alert_opt_outs where user_id = s.learner_id)
      ), claimed as (
        insert into absence_alerts select enrolment_id, date from absences
        on conflict do nothing returning enrolment_id
@@ -30,3 +31,10 @@ export const deleteAbsenceAlerts = async (db, enrolmentIds, date) => {
     .delete('enrolmentId');
   return rows.map(({ enrolmentId }) => enrolmentId);
 };
+
+export const findOptOut = (db, userId) => db('absenceAlertOptOuts').where({ userId }).first();
+
+export const insertOptOut = (db, userId) =>
+  db('absenceAlertOptOuts').insert({ userId }).onConflict().ignore();
+
+export const deleteOptOut = (db, userId) => db('absenceAlertOptOuts').where({ userId }).delete();

@@ -68,3 +68,11 @@ export const retractAbsenceAlerts = async (context, user, schedule, { date, chan
       })),
   );
 };
+
+export const getAbsenceAlertSetting = async ({ db }, user) => ({
+  enabled: !(await queries.findOptOut(db, user.id)),
+});
+
+export const setAbsenceAlertSetting = async ({ db }, user, { enabled }) => {
+  await (enabled ? queries.deleteOptOut(db, user.id) : queries.insertOptOut(db, user.id));
+};

@@ -7,6 +7,9 @@ import {
 import { sendAttachment } from '../../platform/documents/attachment.js';
 import * as attendance from './service.js';
 
+// 500 marks with the longest notes exceed the server's default limit.
+const MAX_REGISTER_BYTES = 1024 * 1024;
+
 const roles = ['provider'];
 
 const toSinglePage = async (items) => ({ items: await items, nextCursor: null });
@@ -43,6 +46,7 @@ export const routes = [
     summary: 'Overwrite or clear the listed marks of one day',
     roles,
     body: schemas.registerChangesSchema,
+    bodyLimit: MAX_REGISTER_BYTES,
     response: schemas.registerSchema,
     write: (context, { user, body }) => attendance.saveRegister(context, user, body),
     respond: (context, { user, body }) =>
@@ -164,5 +168,21 @@ export const routes = [
     roles: ['learner'],
     response: createPageSchema(schemas.myClassSchema),
     respond: (context, { user }) => toSinglePage(attendance.listMyClasses(context, user)),
+  },
+  {
+    method: 'GET',
+    url: '/my/absence-alerts',
+    summary: 'Whether the learner is told of absences',
+    roles: ['learner'],
+    response: schemas.absenceAlertSettingSchema,
+    respond: (context, { user }) => attendance.getAbsenceAlertSetting(context, user),
+  },
+  {
+    method: 'PUT',
+    url: '/my/absence-alerts',
+    summary: 'Switch absence alerts on or off',
+    roles: ['learner'],
+    body: schemas.absenceAlertSettingSchema,
+    write: (context, { user, body }) => attendance.setAbsenceAlertSetting(context, user, body),
   },
 ];

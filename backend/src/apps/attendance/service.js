@@ -1,4 +1,4 @@
-export { sendAbsenceAlerts } from './alerts.js';
+export { getAbsenceAlertSetting, sendAbsenceAlerts, setAbsenceAlertSetting } from './alerts.js';
 export { getBatchMonth, getEnrolmentMonth, listBatchMonths } from './batchMonths.js';
 export {
   createCalendarEntry,

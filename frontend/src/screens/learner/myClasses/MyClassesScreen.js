@@ -1,3 +1,4 @@
+import { MyFeesSection } from '../../../components/fees/MyFeesSection';
 import { QueryView, Screen, ScrollBody } from '../../../components/layout';
 import { Button, EmptyState, Section } from '../../../components/ui';
 import { useMyClasses } from '../../../hooks/myClasses';
@@ -40,6 +41,7 @@ export const MyClassesScreen = ({ navigation }) => {
             items.length > 0 ? (
               <>
                 <ClassGroups items={items} />
+                <MyFeesSection />
                 <Button variant="secondary" {...joinAction} />
               </>
             ) : (

@@ -5,7 +5,7 @@ import { SessionList } from '../../../components/attendance/TodaySessions';
 import { Screen } from '../../../components/layout';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
 import { List } from '../../../components/lists/List';
-import { Card, IconButton, ListRow, Section } from '../../../components/ui';
+import { Card, Chip, ChipBar, ListRow, Section } from '../../../components/ui';
 import { useListingScope } from '../../../context/ListingScopeContext';
 import { useTodaySessions } from '../../../hooks/attendance';
 import { useBatches } from '../../../hooks/batches';
@@ -31,24 +31,20 @@ export const BatchChoice = () => {
   );
 
   return (
-    <Screen
-      title="Attendance"
-      actions={
-        <>
-          <IconButton
-            icon="sunny-outline"
-            label="Holidays"
-            onPress={() => navigation.navigate('Holidays')}
-          />
-          <IconButton
-            icon="stats-chart-outline"
-            label="Attendance overview"
-            onPress={() => navigation.navigate('AttendanceInsights')}
-          />
-        </>
-      }
-    >
+    <Screen title="Attendance">
       <ListingSwitcher allowsAll />
+      <ChipBar>
+        <Chip
+          icon="stats-chart-outline"
+          label="Overview"
+          onPress={() => navigation.navigate('AttendanceInsights')}
+        />
+        <Chip
+          icon="sunny-outline"
+          label="Holidays"
+          onPress={() => navigation.navigate('Holidays')}
+        />
+      </ChipBar>
       <List
         query={query}
         items={batches}

@@ -6,7 +6,7 @@ import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import { MonthSwitcher } from '../../../components/calendar/MonthSwitcher';
 import { QueryView } from '../../../components/layout';
 import { Sheet } from '../../../components/modals/Sheet';
-import { Column } from '../../../components/ui';
+import { Button, Column } from '../../../components/ui';
 import { useBatchMonth } from '../../../hooks/attendance';
 
 export const CalendarSheet = ({ batchId, date, onSelect, onClose }) => {
@@ -17,7 +17,15 @@ export const CalendarSheet = ({ batchId, date, onSelect, onClose }) => {
     onClose();
   };
   return (
-    <Sheet title="Choose a day" onClose={onClose}>
+    <Sheet
+      title="Choose a day"
+      onClose={onClose}
+      footer={
+        date !== today && (
+          <Button variant="secondary" title="Go to today" onPress={() => selectDate(today)} />
+        )
+      }
+    >
       <Column style={styles.content}>
         <MonthSwitcher month={month} onChange={setMonth} />
         <QueryView query={query}>

@@ -10,8 +10,11 @@ const CLEARED = { tone: 'muted', icon: 'remove' };
 
 const describeValue = (mark, note) => (note ? `${mark} (“${note}”)` : mark);
 
-const describeChange = ({ previousMark, previousNote, mark, note }) =>
-  `Was ${describeValue(previousMark, previousNote)}, ${mark ? `now ${describeValue(mark, note)}` : 'then cleared'}`;
+const describeChange = ({ previousMark, previousNote, mark, note }) => {
+  if (mark === previousMark && !previousNote) return `Note added: “${note}”`;
+  const outcome = mark ? `now ${describeValue(mark, note)}` : 'then cleared';
+  return `Was ${describeValue(previousMark, previousNote)}, ${outcome}`;
+};
 
 const ChangeRow = ({ change }) => {
   const { icon, tone } = DAY_STATUSES[change.mark] ?? CLEARED;

@@ -8,6 +8,13 @@ const TARGET_WIDTH = 48;
 const TARGET_HEIGHT = 56;
 const CIRCLE_SIZE = 40;
 
+// `warning` is a text colour: as a fill it is a brown that is hard to tell from `danger`.
+const SELECTED_COLORS = {
+  present: { background: 'success', foreground: 'onPrimary' },
+  absent: { background: 'danger', foreground: 'onPrimary' },
+  late: { background: 'accent', foreground: 'onAccent' },
+};
+
 /** Present, absent and late for one student. Pressing the selected one calls `onChange(null)`. */
 export const MarkToggles = ({ studentName, value, onChange }) => {
   const styles = useStyles();
@@ -15,9 +22,10 @@ export const MarkToggles = ({ studentName, value, onChange }) => {
   return (
     <View role="radiogroup" aria-label={studentName} style={styles.group}>
       {MARKS.map((mark) => {
-        const { label, letter, tone } = DAY_STATUSES[mark];
+        const { label, letter } = DAY_STATUSES[mark];
+        const { background, foreground } = SELECTED_COLORS[mark];
         const isSelected = mark === value;
-        const selectedStyle = { backgroundColor: colors[tone], borderColor: colors[tone] };
+        const selectedStyle = { backgroundColor: colors[background], borderWidth: 0 };
         return (
           <Touchable
             key={mark}
@@ -30,7 +38,7 @@ export const MarkToggles = ({ studentName, value, onChange }) => {
             <View style={[styles.circle, isSelected && selectedStyle]}>
               <Text
                 variant={isSelected ? 'bodyStrong' : 'body'}
-                color={isSelected ? 'onPrimary' : 'muted'}
+                color={isSelected ? foreground : 'muted'}
                 maxFontSizeMultiplier={1.4}
               >
                 {letter}
