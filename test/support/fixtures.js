@@ -29,12 +29,19 @@ export const test = baseTest.extend({
   /**
    * `openApp({as, path, apiUrl, ...contextOptions})` opens the app on a device of its own, signed in
    * as the API client `as` if one is given, and returns its page. An uncaught error fails the test.
+   * The option `deviceTime` starts the device's clock at that ISO timestamp.
    */
   async openApp({ browser, backend }, provideFixture) {
     const contexts = [];
     const pageErrors = [];
     await provideFixture(
-      async ({ as: client, path = '/', apiUrl = backend.url, ...contextOptions } = {}) => {
+      async ({
+        as: client,
+        path = '/',
+        apiUrl = backend.url,
+        deviceTime,
+        ...contextOptions
+      } = {}) => {
         const context = await browser.newContext({
           baseURL: process.env.APP_URL,
           storageState: client && buildStorageState(client),
@@ -44,6 +51,7 @@ export const test = baseTest.extend({
         await context.addInitScript((url) => {
           globalThis.CHALKLANE_API_URL = url;
         }, apiUrl);
+        if (deviceTime) await context.clock.setSystemTime(deviceTime);
         const page = await context.newPage();
         page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
         await page.goto(path);
