@@ -66,6 +66,7 @@ defineTour([
       const { demo } = backend;
       const tutor = await createUserClient(backend, demo.accounts.tutor.email);
       const date = await getLastClassDate(demo, backend);
+      await saveMark(tutor, getChild(demo), date, 'absent');
       await saveMark(tutor, getChild(demo), date, 'late', { note: 'Came at 5 pm' });
       await pressButtons('More actions', /^History/)(page);
     },
