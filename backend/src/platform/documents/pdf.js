@@ -35,13 +35,15 @@ const getFontPath = (script, isBold) => {
   return require.resolve(`@expo-google-fonts/${packageName}/${weight}/${family}_${weight}.ttf`);
 };
 
-const fontsByPath = new Map();
+const fontsByStyle = new Map();
 
 /** Parsing a font costs several times as much as drawing a page, so documents share parsed fonts. */
 const loadFont = (script, isBold) => {
-  const path = getFontPath(script, isBold);
-  if (!fontsByPath.has(path)) fontsByPath.set(path, require('fontkit').openSync(path));
-  return fontsByPath.get(path);
+  const key = `${script}:${isBold}`;
+  if (!fontsByStyle.has(key)) {
+    fontsByStyle.set(key, require('fontkit').openSync(getFontPath(script, isBold)));
+  }
+  return fontsByStyle.get(key);
 };
 
 const measureRuns = (pdf, text, { size, isBold }) =>
