@@ -1,9 +1,13 @@
-import { getDateAtOffset, getMonth } from '@chalklane/common/dates';
+import { getDateAtOffset, getMonth, shiftMonth } from '@chalklane/common/dates';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildBatchMonth, buildEnrolment } from '../../test/factories/batchMonth';
+import { configureClient } from '../src/api/client';
+import { attendanceKeys, prefetchAttendanceData } from '../src/offline/attendanceCache';
 import { MarkToggles } from '../src/screens/provider/register/MarkToggles';
+import { createInMemoryServer } from './support/inMemoryServer';
 import { buildUser, renderApp } from './support/renderApp';
 
 jest.mock('../src/screens/provider/register/MarkToggles', () => ({
@@ -43,15 +47,20 @@ const openScreen = ({ path = '/attendance/batch-1', handlers, services } = {}) =
     services,
   });
 
-const markAbsent = async () => {
-  fireEvent.press(await screen.findByLabelText('Diya: Absent'));
-  await screen.findByLabelText('1 absent');
-};
-
 const pullToRefresh = () => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 
 /** Lets resolved replies reach the cache, whose observers are notified on a timer. */
 const flushUpdates = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
+const markAbsent = async () => {
+  fireEvent.press(await screen.findByLabelText('Diya: Absent'));
+  await flushUpdates();
+};
+
+const pressSave = async () => {
+  fireEvent.press(screen.getByText('Save'));
+  await flushUpdates();
+};
 
 test('a toggle redraws its own row only', async () => {
   await openScreen();
@@ -72,7 +81,7 @@ test('"Rest present" leaves an absence as it is', async () => {
 test('a refetch does not hide a queued mark', async () => {
   const { server } = await openScreen({ handlers: { 'PUT /attendance': holdRequest } });
   await markAbsent();
-  fireEvent.press(screen.getByText('Save'));
+  await pressSave();
   await screen.findByText('Saved');
   server.handlers[MONTH_ROUTE] = { ...batchMonth, batchName: 'Refetched' };
   pullToRefresh();
@@ -89,7 +98,7 @@ test('a fetch that began before a save was accepted does not hide its mark', asy
   pullToRefresh();
   await flushUpdates();
   server.handlers[MONTH_ROUTE] = holdRequest;
-  fireEvent.press(screen.getByText('Save'));
+  await pressSave();
   await screen.findByText('Saved');
   await waitFor(() => expect(screen.queryByText('1 pending sync')).toBeNull());
   staleFetch.resolve(batchMonth);
@@ -100,9 +109,8 @@ test('a fetch that began before a save was accepted does not hide its mark', asy
 test('a save that the phone cannot store says so and keeps the marks', async () => {
   await openScreen();
   await markAbsent();
-  await flushUpdates();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
-  fireEvent.press(screen.getByText('Save'));
+  await pressSave();
   await screen.findByText(/^Not saved/);
   expect(screen.getByLabelText('1 absent')).toBeOnTheScreen();
 });
@@ -141,4 +149,39 @@ test('a prefetch that outlasts the session stores nothing', async () => {
   prefetch.resolve({ items: [batchMonth], nextCursor: null });
   await flushUpdates();
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('attendance'))).toEqual([]);
+});
+
+describe('the prefetch', () => {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const emptyMonth = { ...batchMonth, enrolments: [] };
+  afterEach(() => queryClient.clear());
+
+  /** Runs the prefetch, and calls `onRequest` while the request for this month is in flight. */
+  const runPrefetch = (onRequest) => {
+    const { httpAdapter } = createInMemoryServer(null, {
+      'GET /attendance/insights': {},
+      'GET /attendance/trends': {},
+      'GET /attendance/months': ({ params }) => {
+        if (params.month !== batchMonth.month) return { items: [], nextCursor: null };
+        onRequest?.();
+        return { items: [batchMonth], nextCursor: null };
+      },
+    });
+    configureClient({ apiUrl: 'http://127.0.0.1', httpAdapter });
+    return prefetchAttendanceData(queryClient);
+  };
+
+  test('keeps a month that changed during its request', async () => {
+    const queryKey = attendanceKeys.batchMonth('batch-1', batchMonth.month);
+    await runPrefetch(() => queryClient.setQueryData(queryKey, emptyMonth));
+    expect(queryClient.getQueryData(queryKey)).toEqual(emptyMonth);
+  });
+
+  test('brings new students into a month that was opened ahead of time', async () => {
+    const month = shiftMonth(batchMonth.month, 1);
+    const queryKey = attendanceKeys.batchMonth('batch-1', month);
+    queryClient.setQueryData(queryKey, { ...emptyMonth, month });
+    await runPrefetch();
+    expect(queryClient.getQueryData(queryKey).enrolments).toHaveLength(3);
+  });
 });

@@ -75,6 +75,26 @@ export const getTrendsOptions = (listingId) => ({
   queryFn: () => attendanceApi.listBatchTrends(listingId),
 });
 
+const storePrefetchedMonth = (queryClient, batchMonth, requestedAt) => {
+  const { batchId, month, fetchedOn } = batchMonth;
+  const queryKey = attendanceKeys.batchMonth(batchId, month);
+  const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+  // A register that the server accepted during the request may be missing from its reply.
+  if (updatedAt >= requestedAt && updatedAt <= Date.now()) return;
+  queryClient.setQueryData(queryKey, batchMonth, { updatedAt: requestedAt });
+  if (month !== getMonth(fetchedOn)) return;
+
+  // A month that was opened ahead of time would otherwise begin with the roster of that day.
+  for (let distance = 1; distance <= MAX_DERIVED_MONTHS; distance += 1) {
+    const laterMonth = shiftMonth(month, distance);
+    queryClient.setQueryData(
+      attendanceKeys.batchMonth(batchId, laterMonth),
+      (cached) => cached && deriveLaterMonth(batchMonth, laterMonth),
+      { updatedAt: requestedAt },
+    );
+  }
+};
+
 /** Caches `month` of every unarchived batch, and returns the fetched months. */
 const prefetchMonth = async (queryClient, month) => {
   const batchMonths = [];
@@ -82,12 +102,7 @@ const prefetchMonth = async (queryClient, month) => {
   do {
     const requestedAt = Date.now();
     const page = await attendanceApi.listBatchMonths(month, cursor);
-    for (const batchMonth of page.items) {
-      const queryKey = attendanceKeys.batchMonth(batchMonth.batchId, month);
-      // A register that the server accepted during this request may be missing from its reply.
-      const hasNewerData = queryClient.getQueryState(queryKey)?.dataUpdatedAt >= requestedAt;
-      if (!hasNewerData) queryClient.setQueryData(queryKey, batchMonth);
-    }
+    for (const batchMonth of page.items) storePrefetchedMonth(queryClient, batchMonth, requestedAt);
     batchMonths.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
@@ -116,6 +131,11 @@ export const prefetchAttendanceData = async (queryClient) => {
 /** Writes an accepted register into the cached months, and refetches what the server derives. */
 export const handleRegisterReply = async (queryClient, entry, reply) => {
   const { batchId, date } = entry.request.data;
+  const monthOptions = getBatchMonthOptions(queryClient, batchId, getMonth(date));
+  // After a restart, a derived month is not in the cache until a screen reads it.
+  if (!queryClient.getQueryData(monthOptions.queryKey)) {
+    queryClient.setQueryData(monthOptions.queryKey, monthOptions.initialData());
+  }
   const monthKeys = [attendanceKeys.batch(batchId), attendanceKeys.enrolmentMonths];
   for (const queryKey of monthKeys) {
     // A fetch that began before the write would replace the marks with older data.
@@ -130,5 +150,5 @@ export const handleRegisterReply = async (queryClient, entry, reply) => {
   for (const queryKey of [...monthKeys, ...derivedKeys])
     queryClient.invalidateQueries({ queryKey });
   // The register may be closed by now, and its month may have been derived or be days old.
-  queryClient.query(getBatchMonthOptions(queryClient, batchId, getMonth(date))).catch(noop);
+  queryClient.query(monthOptions).catch(noop);
 };
