@@ -7,13 +7,13 @@ export const AbsenceAlertSwitch = () => {
   const { data: setting } = useAbsenceAlertSetting();
   const update = useUpdateAbsenceAlertSetting();
   const { showError } = useToast();
-  if (!setting) return null;
   return (
     <Card>
       <SwitchRow
         label="Absence alerts"
         hint="Tell me when a class is missed."
-        value={(update.isPending ? update.variables : setting).enabled}
+        value={(update.isPending ? update.variables : setting)?.enabled}
+        disabled={!setting}
         onChange={(enabled) => update.mutate({ enabled }, { onError: showError })}
       />
     </Card>

@@ -1,5 +1,6 @@
 import { formatPhone } from '@chalklane/common/phone';
 import Constants from 'expo-constants';
+import { AbsenceAlertSwitch } from '../../../components/attendance/AbsenceAlertSwitch';
 import { Screen, ScrollBody } from '../../../components/layout';
 import {
   Avatar,
@@ -53,6 +54,7 @@ export const SettingsScreen = ({ navigation }) => {
     <Screen title="Settings">
       <ScrollBody>
         <ProfileCard user={user} onEdit={() => navigation.navigate('EditProfile')} />
+        {user.role === 'learner' && <AbsenceAlertSwitch />}
         <RowGroup>
           {user.role !== 'admin' && (
             <ListRow

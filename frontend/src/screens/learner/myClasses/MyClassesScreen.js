@@ -1,6 +1,7 @@
 import { MyFeesSection } from '../../../components/fees/MyFeesSection';
 import { QueryView, Screen, ScrollBody } from '../../../components/layout';
 import { Button, EmptyState, Section } from '../../../components/ui';
+import { MyUpdatesSection } from '../../../components/updates/MyUpdatesSection';
 import { useMyClasses } from '../../../hooks/myClasses';
 import { ClassCard } from './ClassCard';
 
@@ -42,6 +43,7 @@ export const MyClassesScreen = ({ navigation }) => {
               <>
                 <ClassGroups items={items} />
                 <MyFeesSection />
+                <MyUpdatesSection />
                 <Button variant="secondary" {...joinAction} />
               </>
             ) : (
