@@ -7,6 +7,8 @@ export const up = (db) =>
       listing_id uuid not null,
       batch_id uuid not null,
       student_id uuid not null,
+      -- The student's name in lower case, so that an index holds each list's whole order.
+      sort_name text collate "C" not null,
       amount bigint not null check (amount > 0),
       currency text not null,
       due_date date not null,
@@ -20,12 +22,23 @@ export const up = (db) =>
       reminded_on date,
       check ((balance = 0) = (status in ('paid', 'waived')))
     );
-    create index on fee_records (listing_id, status, due_date)
-      include (id, student_id, balance, paid_amount);
+    create index fee_records_newest_first
+      on fee_records (listing_id, status, due_date desc, sort_name, id)
+      include (student_id, balance, paid_amount);
+    create index fee_records_unpaid on fee_records (listing_id, status, due_date, sort_name, id)
+      include (student_id, balance, paid_amount, reminded_on) where status in ('due', 'overdue');
     create index on fee_records (batch_id, status, due_date);
     create index on fee_records (student_id, status);
     create index on fee_records (enrolment_id);
     create index on fee_records (due_date) where status = 'due';
+
+    create function update_fee_sort_names() returns trigger language plpgsql as $$
+    begin
+      update fee_records set sort_name = lower(new.name) where student_id = new.id;
+      return null;
+    end $$;
+    create trigger update_fee_sort_names after update of name on students
+      for each row when (old.name <> new.name) execute function update_fee_sort_names();
 
     -- A credit lowers a record's balance. A reverted one stays, so its id is never applied again.
     create table fee_credits (
@@ -82,6 +95,8 @@ export const up = (db) =>
   `);
 
 export const down = (db) =>
-  db.raw(
-    'drop table billed_months, monthly_fee_overrides, monthly_fees, receipt_counters, fee_credits, fee_records',
-  );
+  db.raw(`
+    drop function update_fee_sort_names cascade;
+    drop table billed_months, monthly_fee_overrides, monthly_fees, receipt_counters, fee_credits,
+      fee_records;
+  `);

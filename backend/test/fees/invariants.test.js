@@ -114,7 +114,7 @@ test('the lists that the app derives and adjusts equal the server’s', async ()
     await enrolStudent(provider, otherBatch, { studentName: 'aadhya Sharma' }),
   ];
   const fetchList = (filters) =>
-    provider.get(`/fees?${new URLSearchParams({ ...filters, pageSize: 500 })}`);
+    provider.get(`/fees?${new URLSearchParams({ ...filters, pageSize: 100 })}`);
 
   const filtersArbitrary = fc.record({
     status: fc.constantFrom('unpaid', 'due', 'overdue', 'paid'),

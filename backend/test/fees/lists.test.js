@@ -94,6 +94,23 @@ test('pages follow the due date and then the name, with no record missed or repe
   assert.equal(await listLabels(''), `${newLabels}, ${oldLabels}`);
 });
 
+test('a renamed student’s records sort by the new name', async () => {
+  const { provider, batch, enrolment, fee } = await createPartiesWithFee(backend);
+  const otherEnrolment = await enrolStudent(provider, batch, { studentName: 'Diya Rao' });
+  const otherFee = await createFee(provider, otherEnrolment);
+  await provider.patch(`/students/${enrolment.studentId}`, { name: 'Zubin Sharma' });
+  assert.deepEqual(await listFeeIds(provider, ''), [otherFee.id, fee.id]);
+});
+
+test('a search that matches over a hundred students finds the same records', async () => {
+  const { provider, listing, batch, fee } = await createPartiesWithFee(backend);
+  await createFee(provider, await enrolStudent(provider, batch, { studentName: 'Diya Rao' }));
+  await backend
+    .db('students')
+    .insert(Array(120).fill({ listingId: listing.id, name: 'Dev Sharma' }));
+  assert.deepEqual(await listFeeIds(provider, 'q=SHARMA'), [fee.id]);
+});
+
 test('a learner pages through all dues and all payments', async () => {
   const { provider, learner, enrolment } = await createFeeParties(backend);
   const { dues } = await createManyFees(provider, enrolment, 23);

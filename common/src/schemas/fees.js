@@ -11,7 +11,7 @@ import {
   pageQuerySchema,
 } from './fields.js';
 
-export const MAX_FEE_PAGE_SIZE = 500;
+export const MAX_FEE_PAGE_SIZE = 250;
 
 const MAX_BATCH_STUDENTS = 500;
 const DUE_DAY_MESSAGE = 'Enter a day from 1 to 31';

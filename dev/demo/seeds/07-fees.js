@@ -25,8 +25,14 @@ const buildMonthlyFees = ({ batches, tutorListing }) =>
   });
 
 const buildDue = (enrolment, terms, today) => {
-  const { id: enrolmentId, listingId, batchId, studentId, learnerId, studentName } = enrolment;
-  const fields = { enrolmentId, listingId, batchId, studentId, learnerId, studentName };
+  const { id: enrolmentId, listingId, batchId, studentId, studentName } = enrolment;
+  const fields = {
+    enrolmentId,
+    listingId,
+    batchId,
+    studentId,
+    sortName: studentName.toLowerCase(),
+  };
   return buildFee({ id: randomUUID(), currency: 'INR', ...fields, ...terms }, today);
 };
 
@@ -77,9 +83,7 @@ const numberCredits = (fees) => {
 
 const insertFees = async (db, fees) => {
   await db('feeRecords').insert(
-    fees.map(
-      ({ balance, credits, learnerId, method, month, paidAt, studentName, ...columns }) => columns,
-    ),
+    fees.map(({ balance, credits, method, month, paidAt, ...columns }) => columns),
   );
   const { credits, lastNumbers } = numberCredits(fees);
   await db('feeCredits').insert(credits);

@@ -15,41 +15,53 @@ export const toScopeBindings = ({ batchId = null, studentId = null, month }) => 
   ...(month ? getMonthRange(month) : { from: null, to: null }),
 });
 
-const SORT_NAME = 'lower(s.name) collate "C"';
+// Up to this many students are looked up by id. More are found sooner by reading the list in order.
+const MAX_MATCHED_STUDENT_IDS = 100;
 
-const toSubstringPattern = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** Converts the search text `q` into the bindings `studentIds` or `nameText`; the other is null. */
+const getSearchBindings = async (db, listingIds, q) => {
+  if (!q) return { studentIds: null, nameText: null };
+  const studentIds = await db('students')
+    .whereIn('listingId', listingIds)
+    .whereRaw('strpos(lower(name), lower(?)) > 0', [q])
+    .limit(MAX_MATCHED_STUDENT_IDS + 1)
+    .pluck('id');
+  return studentIds.length > MAX_MATCHED_STUDENT_IDS
+    ? { studentIds: null, nameText: q }
+    : { studentIds, nameText: null };
+};
 
 /**
  * Lists up to `limit` records after the sort key `afterKey`. Each listing and status is read in the
  * order of its index and the results are merged, so the cost does not grow with the history.
  */
-export const listFees = (db, listingIds, filters, { afterKey, limit }) => {
+export const listFees = async (db, listingIds, filters, { afterKey, limit }) => {
   const [direction, operator] = isOldestFirst(filters.status) ? ['asc', '>'] : ['desc', '<'];
   const [afterDate, afterName, afterId] = afterKey ?? [null, null, null];
   return queryRows(
     db,
     `with page as materialized (
-       select candidate.*
+       select candidate.id
        from unnest(:listingIds::uuid[]) listing (id)
        cross join unnest(:statuses::text[]) status (name)
        cross join lateral (
-         select f.id, f.due_date, ${SORT_NAME} as sort_name
-         from fee_records f join students s on s.id = f.student_id
+         select f.id, f.due_date, f.sort_name from fee_records f
          where f.listing_id = listing.id and f.status = status.name and ${SCOPE_CONDITION}
-           and (:namePattern::text is null
-             or (s.listing_id = any(:listingIds) and s.name ilike :namePattern))
+           -- Lets the planner prove that the partial index of unpaid records applies.
+           and f.status = any(:statuses)
+           and (:studentIds::uuid[] is null or f.student_id = any(:studentIds))
+           and (:nameText::text is null or strpos(f.sort_name, lower(:nameText)) > 0)
            and (:afterDate::date is null or (f.due_date ${operator}= :afterDate
-             and (f.due_date <> :afterDate or (${SORT_NAME}, f.id) > (:afterName, :afterId))))
-         order by f.due_date ${direction}, sort_name, f.id limit :limit) candidate
+             and (f.due_date <> :afterDate or (f.sort_name, f.id) > (:afterName, :afterId))))
+         order by f.due_date ${direction}, f.sort_name, f.id limit :limit) candidate
        order by due_date ${direction}, sort_name, candidate.id limit :limit)
-     select ${FEE_COLUMNS}, page.sort_name
-     from page join fee_records f on f.id = page.id ${FEE_JOINS}
-     order by page.due_date ${direction}, page.sort_name, page.id`,
+     select ${FEE_COLUMNS} from page join fee_records f on f.id = page.id ${FEE_JOINS}
+     order by f.due_date ${direction}, f.sort_name, f.id`,
     {
       ...toScopeBindings(filters),
+      ...(await getSearchBindings(db, listingIds, filters.q)),
       listingIds,
       statuses: listStatuses(filters.status),
-      namePattern: filters.q ? toSubstringPattern(filters.q) : null,
       afterDate,
       afterName,
       afterId,

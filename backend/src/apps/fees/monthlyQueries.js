@@ -56,7 +56,8 @@ export const insertMonthlyDues = (db, { timeZone, batchId, today, monthStart }) 
   db.raw(
     `with unbilled as (
        select e.id as enrolment_id, e.batch_id, e.student_id, e.joined_at, b.listing_id, l.currency,
-         period.first_day::date as month, coalesce(o.amount, m.amount) as amount,
+         lower(s.name) as sort_name, period.first_day::date as month,
+         coalesce(o.amount, m.amount) as amount,
          greatest(least(period.first_day::date + m.due_day - 1, bounds.last_day),
            m.started_on, e.joined_at) as due_date
        from monthly_fees m
@@ -68,6 +69,7 @@ export const insertMonthlyDues = (db, { timeZone, batchId, today, monthStart }) 
          select (period.first_day + interval '1 month')::date - 1 as last_day) bounds
        join enrolments e on e.batch_id = b.id and e.status = 'active'
          and e.joined_at <= least(bounds.last_day, :today)
+       join students s on s.id = e.student_id
        left join monthly_fee_overrides o on o.enrolment_id = e.id
        where (:batchId::uuid is null or b.id = :batchId) and m.started_on <= bounds.last_day
          and not exists (
@@ -85,9 +87,9 @@ export const insertMonthlyDues = (db, { timeZone, batchId, today, monthStart }) 
        insert into billed_months (enrolment_id, month, is_carried_over)
        select enrolment_id, month, is_carried_over from classified
      )
-     insert into fee_records
-       (enrolment_id, listing_id, batch_id, student_id, amount, currency, due_date, note, status)
-     select enrolment_id, listing_id, batch_id, student_id, amount, currency, due_date,
+     insert into fee_records (enrolment_id, listing_id, batch_id, student_id, sort_name, amount,
+       currency, due_date, note, status)
+     select enrolment_id, listing_id, batch_id, student_id, sort_name, amount, currency, due_date,
        to_char(month, 'FMMonth YYYY "fee"'), case when due_date < :today then 'overdue' else 'due' end
      from classified where amount > 0 and not is_carried_over`,
     { timeZone, batchId, today, monthStart },

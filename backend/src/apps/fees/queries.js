@@ -50,8 +50,10 @@ export const lockOwnedFee = (db, ownerId, id) =>
 export const lockEnrolmentListings = (db, ownerId, enrolmentIds) =>
   queryRows(
     db,
-    `select e.id as enrolment_id, e.student_id, e.batch_id, b.listing_id, l.currency, l.time_zone
-     from enrolments e join batches b on b.id = e.batch_id join listings l on l.id = b.listing_id
+    `select e.id as enrolment_id, e.student_id, e.batch_id, b.listing_id, l.currency, l.time_zone,
+       lower(s.name) as sort_name
+     from enrolments e join students s on s.id = e.student_id
+     join batches b on b.id = e.batch_id join listings l on l.id = b.listing_id
      where e.id = any(:enrolmentIds) and l.owner_id = :ownerId
      for share of l for key share of e`,
     { ownerId, enrolmentIds },
@@ -76,6 +78,7 @@ export const insertFees = (db, fees) =>
         listingId: fee.listingId,
         batchId: fee.batchId,
         studentId: fee.studentId,
+        sortName: fee.sortName,
         currency: fee.currency,
         ...toChangeableColumns(fee),
       })),

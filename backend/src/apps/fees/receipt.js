@@ -35,7 +35,6 @@ const drawHeader = (pdf, { fee, payment }, y) => {
   const nameBottom = drawText(pdf, fee.listingName, {
     ...issuerBox,
     ...titleStyle,
-    maxLines: 3,
     color: COLORS.text,
   });
   return drawText(pdf, fee.publicAddress ?? fee.locality ?? '', {
@@ -76,7 +75,7 @@ const drawRows = (pdf, rows, top, isBold = false) => {
       isBold,
       color: COLORS.text,
       align: 'right',
-      maxLines: 2,
+      maxLines: 3,
     });
     y = valueBottom + 6;
   }

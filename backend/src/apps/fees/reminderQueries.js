@@ -50,8 +50,8 @@ export const listOverdueWithoutApp = (db, listings, scope, limit) =>
     `with page as materialized (
        select f.id from ${LISTING_DATES}, fee_records f join students s on s.id = f.student_id
        where ${OVERDUE_CONDITION} and s.learner_id is null
-       order by f.due_date, s.name, f.id limit :limit)
+       order by f.due_date, f.sort_name, f.id limit :limit)
      select ${FEE_COLUMNS} from page join fee_records f on f.id = page.id ${FEE_JOINS}
-     order by f.due_date, s.name, f.id`,
+     order by f.due_date, f.sort_name, f.id`,
     { ...toBindings(listings, scope), limit },
   );
