@@ -3,10 +3,21 @@ import { getDateAtOffset } from '@chalklane/common/dates';
 import { applyFeeChange, buildFee } from '@chalklane/common/fees/record';
 import { formatMoney } from '@chalklane/common/money';
 import { formatCount } from '@chalklane/common/text';
+import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import * as feesApi from '../api/fees';
 import { useOutbox } from '../context/OutboxContext';
+import { markFeeQueriesStale } from '../offline/feeCache';
 import { FEE_KIND, getChangeTime, getFeeScope, MONTHLY_FEE_KIND } from '../offline/queuedFees';
+
+const useEnqueueWrite = () => {
+  const outbox = useOutbox();
+  const queryClient = useQueryClient();
+  return async (write) => {
+    await outbox.enqueue(write);
+    markFeeQueriesStale(queryClient);
+  };
+};
 
 const describeChange = ({ studentName, currency, balance, credits }, change) => {
   const credit = credits.find(({ id }) => id === change.creditId);
@@ -23,11 +34,11 @@ const describeChange = ({ studentName, currency, balance, credits }, change) => 
 
 /** Returns `changeFee(fee, change)`, which rejects with a FeeRuleError if a rule refuses `change`. */
 export const useChangeFee = () => {
-  const outbox = useOutbox();
+  const enqueueWrite = useEnqueueWrite();
   return async (fee, fields) => {
     const change = { id: randomUUID(), ...fields };
     const changedFee = applyFeeChange(fee, change, getChangeTime(fee));
-    await outbox.enqueue({
+    await enqueueWrite({
       kind: FEE_KIND,
       label: describeChange(fee, change),
       request: feesApi.buildChangeRequest(fee.id, change),
@@ -59,7 +70,7 @@ const buildNewFee = ({ listing, batch, enrolment, terms }) =>
 
 /** Returns `createFees({listing, batch, enrolments, terms})`; `terms` follow `feeTermsSchema`. */
 export const useCreateFees = () => {
-  const outbox = useOutbox();
+  const enqueueWrite = useEnqueueWrite();
   return ({ listing, batch, enrolments, terms }) => {
     const newFees = enrolments.map((enrolment) =>
       buildNewFee({ listing, batch, enrolment, terms }),
@@ -68,7 +79,7 @@ export const useCreateFees = () => {
       newFees.length === 1
         ? newFees[0].studentName
         : `${formatCount(newFees.length, 'student')} of ${batch.name}`;
-    return outbox.enqueue({
+    return enqueueWrite({
       kind: FEE_KIND,
       label: `Due of ${formatMoney(terms.amount, listing.currency)} for ${payers}`,
       request: feesApi.buildCreationRequest({
@@ -84,9 +95,9 @@ export const useCreateFees = () => {
 
 /** Returns `setMonthlyFee(batch, settings)`. Null `settings` stop the monthly fee. */
 export const useSetMonthlyFee = () => {
-  const outbox = useOutbox();
+  const enqueueWrite = useEnqueueWrite();
   return (batch, settings) =>
-    outbox.enqueue({
+    enqueueWrite({
       kind: MONTHLY_FEE_KIND,
       label: settings
         ? `Monthly fee of ${formatMoney(settings.amount, settings.currency)} for ${batch.name}`

@@ -59,6 +59,10 @@ const chooseOfflineList = ({ data: fetchedList, dataUpdatedAt }, snapshotList) =
   return { ...snapshotList, totals };
 };
 
+/** Shows the snapshot's records while a list loads. Only the server can say that there are none. */
+const toPlaceholderList = (snapshotList) =>
+  snapshotList?.items.length > 0 ? { ...snapshotList, isPartial: false } : undefined;
+
 /**
  * A provider's records and totals, with the queued changes applied. `filters` must be memoized.
  * While changes are queued the list is not refetched, since the new totals might already hold one.
@@ -74,7 +78,10 @@ export const useFeeList = (filters) => {
     ...(filters.q && TRANSIENT_QUERY),
   });
   const isUnreachable = !isOnline || query.failureCount > 0;
-  const list = chooseOfflineList(query, useSnapshotList(filters, isUnreachable));
+  const snapshotList = useSnapshotList(filters, isUnreachable || !query.data);
+  const list = isUnreachable
+    ? chooseOfflineList(query, snapshotList)
+    : (query.data ?? toPlaceholderList(snapshotList));
   const data = useMemo(
     () => list && entries.reduce((result, entry) => applyEntryToList(result, filters, entry), list),
     [list, entries, filters],

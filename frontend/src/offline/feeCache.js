@@ -5,6 +5,8 @@ import { dashboardKeys, feeKeys } from './feeKeys';
 import { SNAPSHOT_QUERIES } from './feeSnapshot';
 import { applyEntryToDashboard, applyEntryToList, applyEntryToMonthlyFees } from './queuedFees';
 
+const ROOT_KEYS = [feeKeys.all, dashboardKeys.all];
+
 export const MONTHLY_FEES_QUERY = { queryKey: feeKeys.monthly, queryFn: listMonthlyFees };
 
 /** `listingId` is null for all listings. */
@@ -53,15 +55,21 @@ const updateQueries = (queryClient, queryKey, updateData) => {
   }
 };
 
+/** Makes the queries refetch once the outbox has emptied, also if the server refuses a change. */
+export const markFeeQueriesStale = (queryClient) => {
+  for (const queryKey of ROOT_KEYS) {
+    queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
+};
+
 /**
  * Cancels the reads in flight, whose replies may predate an accepted write, then calls `updateCache`
  * and marks the queries stale.
  */
 const storeAcceptedWrite = async (queryClient, updateCache) => {
-  const rootKeys = [feeKeys.all, dashboardKeys.all];
-  await Promise.all(rootKeys.map((queryKey) => queryClient.cancelQueries({ queryKey })));
+  await Promise.all(ROOT_KEYS.map((queryKey) => queryClient.cancelQueries({ queryKey })));
   updateCache();
-  for (const queryKey of rootKeys) queryClient.invalidateQueries({ queryKey });
+  for (const queryKey of ROOT_KEYS) queryClient.invalidateQueries({ queryKey });
 };
 
 const refreshSnapshot = (queryClient) => {

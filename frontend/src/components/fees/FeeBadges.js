@@ -22,6 +22,7 @@ export const FeeBadges = ({ fee, ...rowProps }) => {
   return (
     <Row wrap gap="xs" {...rowProps}>
       <Badge label={label} {...STATUS_BADGES[fee.status]} />
+      {fee.balance > 0 && fee.paidAmount > 0 && <Badge tone="success" label="Part paid" />}
       {syncBadge && <Badge {...syncBadge} />}
     </Row>
   );

@@ -10,36 +10,28 @@ import { FeeBadges } from './FeeBadges';
 /** A record in a list. With `onPay`, an unpaid one offers "Mark paid". */
 export const FeeCard = ({ fee, showsStudent = true, onPay }) => {
   const navigation = useNavigation();
-  const amount = getHeadlineAmount(fee);
   return (
     <Card isPadded={false}>
       <Touchable onPress={() => navigation.push('Fee', { feeId: fee.id })}>
         <Row gap="md" align="flex-start" style={styles.summary}>
           {showsStudent && <Avatar name={fee.studentName} />}
           <Column fill>
-            <Row justify="space-between" align="flex-start">
-              <Text variant="bodyStrong" numberOfLines={2}>
+            <Row align="flex-start">
+              <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
                 {showsStudent ? fee.studentName : (fee.note ?? 'Fee')}
               </Text>
               <Text variant="bodyStrong" style={styles.amount}>
-                {formatMoney(amount, fee.currency)}
+                {formatMoney(getHeadlineAmount(fee), fee.currency)}
               </Text>
             </Row>
-            <Row justify="space-between" align="flex-start">
-              <Text variant="small" color="muted" numberOfLines={2}>
-                {joinCaption([showsStudent && fee.note, fee.batchName])}
-              </Text>
-              {amount !== fee.amount && (
-                <Text variant="small" color="muted" style={styles.amount}>
-                  of {formatMoney(fee.amount, fee.currency)}
-                </Text>
-              )}
-            </Row>
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {joinCaption([showsStudent && fee.note, fee.batchName])}
+            </Text>
           </Column>
         </Row>
       </Touchable>
       <Row gap="xs" style={styles.footer}>
-        <FeeBadges fill fee={fee} />
+        <FeeBadges fill fee={fee} style={styles.badges} />
         {onPay && fee.balance > 0 && (
           <Button
             variant="text"
@@ -56,7 +48,9 @@ export const FeeCard = ({ fee, showsStudent = true, onPay }) => {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  title: { flex: 1 },
   amount: { flexShrink: 0 },
+  badges: { paddingVertical: spacing.sm },
   footer: {
     minHeight: TOUCH_TARGET + spacing.xs,
     paddingLeft: spacing.lg,

@@ -6,19 +6,21 @@ import { FeeCard } from './FeeCard';
 import { FeeTotalsCard } from './FeeTotalsCard';
 import { PaymentSheet } from './PaymentSheet';
 
-/** A provider's records from `useFeeList`, under their totals and an optional `action` element. */
-export const FeeList = ({ query, showsTotals = true, showsStudent, action, empty }) => {
+/** A provider's records from `useFeeList(filters)`, under their totals and an optional `action` element. */
+export const FeeList = ({ query, filters, action, empty }) => {
   const [feeToPay, setFeeToPay] = useState(null);
   const { totals = [], isPartial } = query.data ?? {};
   return (
     <>
       <List
+        // Another filter starts again at the top.
+        key={JSON.stringify(filters)}
         query={query}
         hasFab
         empty={empty}
         header={
           <>
-            {showsTotals &&
+            {!filters.q &&
               sumTotalsByCurrency(totals).map((currencyTotals) => (
                 <FeeTotalsCard key={currencyTotals.currency} totals={currencyTotals} />
               ))}
@@ -32,7 +34,7 @@ export const FeeList = ({ query, showsTotals = true, showsStudent, action, empty
           </>
         }
         renderItem={({ item }) => (
-          <FeeCard fee={item} showsStudent={showsStudent} onPay={setFeeToPay} />
+          <FeeCard fee={item} showsStudent={!filters.studentId} onPay={setFeeToPay} />
         )}
       />
       {feeToPay && <PaymentSheet fee={feeToPay} onClose={() => setFeeToPay(null)} />}

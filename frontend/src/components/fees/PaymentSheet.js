@@ -4,6 +4,8 @@ import { PAYMENT_METHODS } from '@chalklane/common/fees/record';
 import { formatMoney } from '@chalklane/common/money';
 import { paymentSchema } from '@chalklane/common/schemas/fees';
 import { joinCaption } from '@chalklane/common/text';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useToast } from '../../context/ToastContext';
@@ -43,11 +45,13 @@ const PaymentForm = ({ fee, defaultMethod, onMethodUsed, onClose }) => {
     method: defaultMethod,
     paidAt: today,
   });
+  // One id for the life of the sheet, so that no repeated submit can record a second payment.
+  const [id] = useState(randomUUID);
   const values = useWatch({ control: form.control });
 
   const savePayment = async ({ shortfallKind, ...payment }) => {
     const discount = shortfallKind === 'discount' ? Math.max(balance - payment.amount, 0) : 0;
-    await changeFee(fee, { type: 'pay', ...payment, discount });
+    await changeFee(fee, { type: 'pay', id, ...payment, discount });
     onMethodUsed(payment.method);
     showToast(`${formatMoney(payment.amount, currency)} received from ${fee.studentName}`);
   };

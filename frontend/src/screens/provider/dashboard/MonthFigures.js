@@ -69,7 +69,7 @@ export const MonthFigures = ({ dashboard }) => {
             value={formatMoney(collected, currency)}
             label="Collected"
             caption={unpaid > 0 ? `${formatMoney(unpaid, currency)} unpaid` : 'Nothing unpaid'}
-            onPress={() => navigation.navigate('Fees', { status: 'all' })}
+            onPress={() => navigation.navigate('Fees', { status: 'paid' })}
           />
         ))}
         {monthPercent !== null && (

@@ -95,9 +95,8 @@ export const FeesScreen = ({ navigation, route }) => {
         onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
       />
       <FeeList
-        key={JSON.stringify(filters)}
         query={query}
-        showsTotals={!filters.q}
+        filters={filters}
         action={
           canRemind && (
             <Button

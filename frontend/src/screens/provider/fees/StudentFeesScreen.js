@@ -31,7 +31,7 @@ export const StudentFeesScreen = ({ navigation, route }) => {
     >
       <FeeList
         query={query}
-        showsStudent={false}
+        filters={filters}
         empty={{
           icon: 'wallet-outline',
           title: 'No fees yet',

@@ -48,8 +48,9 @@ export const OverridesField = ({ form, roster, currency }) => {
   const amountsById = new Map(field.value.map(({ enrolmentId, amount }) => [enrolmentId, amount]));
   const overriddenEnrolments = enrolments.filter(({ id }) => amountsById.has(id));
   const listOtherOverrides = (id) => field.value.filter(({ enrolmentId }) => enrolmentId !== id);
-  const saveOverride = (override) =>
+  const saveOverride = (override) => {
     field.onChange([...listOtherOverrides(override.enrolmentId), override]);
+  };
   const describeAmount = (amount) => (amount > 0 ? formatFee(amount, currency, 'month') : 'No fee');
 
   return (

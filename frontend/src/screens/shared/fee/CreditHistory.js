@@ -76,7 +76,7 @@ const CreditCard = ({ fee, credit, canRevert }) => {
               </Text>
             )}
           </Column>
-          {(isReverted || hasReceipt || isRevertible) && (
+          {(isReverted || isActivePayment) && (
             <Row wrap>
               {isReverted && (
                 <Badge
@@ -90,6 +90,7 @@ const CreditCard = ({ fee, credit, canRevert }) => {
             </Row>
           )}
         </Column>
+        {isRevertible && !isActivePayment && <RevertButton fee={fee} credit={credit} />}
       </Row>
     </Card>
   );
