@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@chalklane/common/durations';
-import { createThread, ENQUIRY_TEXT } from '../../../test/factories/leads.js';
+import { createThread, ENQUIRY_TEXT, sendMessage } from '../../../test/factories/leads.js';
 import { createLearner } from '../../../test/factories/users.js';
 import { createNotifications } from '../../src/apps/notifications/service.js';
 import { runInTransaction } from '../../src/platform/context.js';
@@ -42,6 +42,15 @@ const storeNotifications = (notifications) =>
   runInTransaction(backend.context, (context) => createNotifications(context, notifications));
 
 const notifyUser = ({ user }, fields) => storeNotifications([buildNotification(user.id, fields)]);
+
+/** Runs the delayed jobs too, and lists what they pushed to `user`. */
+const listPushedBodies = async ({ user }) => {
+  await backend.advanceTime(MINUTE_MS);
+  await backend.runDueJobs();
+  return pushGateway.pushes
+    .filter(({ userIds }) => userIds.includes(user.id))
+    .map(({ body }) => body);
+};
 
 const countUnread = async (client) => (await client.get('/me/unread')).notificationCount;
 
@@ -118,6 +127,20 @@ test('an enquiry is pushed to the provider', async () => {
   assert.deepEqual(pushGateway.pushes, [
     { userIds: [provider.user.id], title: 'New enquiry from Priya Nair', body: ENQUIRY_TEXT },
   ]);
+});
+
+test('a quick run of replies is pushed once, with the latest', async () => {
+  const { provider, learner, lead } = await createThread(backend);
+  await sendMessage(provider, lead, 'Yes');
+  await sendMessage(provider, lead, 'On Mondays');
+  assert.deepEqual(await listPushedBodies(learner), ['On Mondays']);
+});
+
+test('a reply that is read at once is not pushed', async () => {
+  const { provider, learner, lead } = await createThread(backend);
+  const { sentAt } = await sendMessage(provider, lead, 'Yes');
+  await learner.post(`/leads/${lead.id}/read`, { through: sentAt });
+  assert.deepEqual(await listPushedBodies(learner), []);
 });
 
 test('with pushEnabled off, the feed has the entry and nothing is pushed', async () => {

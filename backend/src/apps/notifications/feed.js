@@ -21,7 +21,7 @@ const RETENTION_MS = 180 * DAY_MS;
 export const createNotifications = async (context, notifications) => {
   if (notifications.length === 0) return;
   await queries.insertNotifications(context.db, notifications, {
-    pushId: await enqueuePush(context),
+    pushId: await enqueuePush(context, notifications),
     createdAt: context.clock.now(),
   });
   const userIds = [...new Set(notifications.map(({ userId }) => userId))];

@@ -9,11 +9,15 @@ import * as queries from './queries.js';
  *   later, with backoff, if it rejects
  */
 
+/** A collapsible entry waits this long, so a reader who is in the thread gets no push. */
+const COLLAPSIBLE_DELAY_MS = 2000;
+
 /** Queues a push job and returns the id that its entries must carry, or null without a gateway. */
-export const enqueuePush = async (context) => {
+export const enqueuePush = async (context, notifications) => {
   if (!context.pushGateway) return null;
   const pushId = randomUUID();
-  await enqueueJob(context, 'sendPushes', { pushId });
+  const delayMs = notifications.every(({ collapseKey }) => collapseKey) ? COLLAPSIBLE_DELAY_MS : 0;
+  await enqueueJob(context, 'sendPushes', { pushId }, { delayMs });
   return pushId;
 };
 

@@ -42,7 +42,7 @@ export const markNotificationsRead = (db, filter, readAt) =>
 export const deleteNotificationsBefore = (db, cutoff) =>
   db('notifications').where('createdAt', '<', cutoff).delete();
 
-/** Groups by text the entries of `pushId` whose recipients accept a push of that kind. */
+/** Groups by text the unread entries of `pushId` whose recipients accept a push of that kind. */
 export const listPendingPushes = (db, pushId) =>
   queryRows(
     db,
@@ -50,7 +50,7 @@ export const listPendingPushes = (db, pushId) =>
      from notifications n
      join users u on u.id = n.user_id
      left join notification_settings s on s.user_id = n.user_id
-     where n.push_id = :pushId and u.push_enabled and u.suspended_at is null
+     where n.push_id = :pushId and n.read_at is null and u.push_enabled and u.suspended_at is null
        and n.kind <> all (coalesce(s.muted_push_kinds, '{}'))
      group by n.title, n.body`,
     { pushId },
