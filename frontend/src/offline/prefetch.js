@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@chalklane/common/durations';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useAuth } from '../context/AuthContext';
 import { prefetchBatchData } from '../hooks/batches';
 import { prefetchListingData } from '../hooks/listings';
 import { prefetchLeadData } from '../hooks/leads';
+import { useHasFirstScreenLoaded } from '../hooks/useHasFirstScreenLoaded';
 import { attendanceKeys, prefetchAttendanceData } from './attendanceCache';
 import { prefetchFeeData } from './feeCache';
 
@@ -26,22 +26,6 @@ const runPrefetchers = async ({ client }) => {
   const failure = results.find(({ status }) => status === 'rejected');
   if (failure) throw failure.reason;
   return null;
-};
-
-/** Becomes true once a query of the first screen has loaded and no other is in flight. */
-const useHasFirstScreenLoaded = () => {
-  const queryClient = useQueryClient();
-  const [hasLoaded, setHasLoaded] = useState(false);
-  useEffect(() => {
-    if (hasLoaded) return undefined;
-    let hasReply = false;
-    return queryClient.getQueryCache().subscribe(({ query, action }) => {
-      if (!['success', 'error'].includes(action?.type) || action.manual) return;
-      hasReply ||= !query.meta?.isTransient;
-      if (hasReply && queryClient.isFetching() === 0) setHasLoaded(true);
-    });
-  }, [queryClient, hasLoaded]);
-  return hasLoaded;
 };
 
 /**
