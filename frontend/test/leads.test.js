@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
 import { buildUser, renderApp } from './support/renderApp';
 
 const PROVIDER = buildUser('provider', { name: 'Ravi Kumar' });
@@ -84,7 +84,7 @@ test('a message that was missed just before the user’s own is still fetched, i
   messages.push(buildMessage(1, 'Any news?'));
   submitMessage('Yes');
   await screen.findByText('Any news?');
-  const texts = screen.getAllByText(/^(Any news\?|Yes)$/).map(({ props }) => props.children);
+  const texts = screen.getAllByText(/^(Any news\?|Yes)$/).map(({ children: [text] }) => text);
   expect(texts).toEqual(['Any news?', 'Yes']);
 });
 
@@ -117,6 +117,25 @@ test('Call hands the shared number to the dialler', async () => {
   await openThread();
   fireEvent.press(screen.getByRole('button', { name: 'Call Priya Nair' }));
   expect(openUrl).toHaveBeenCalledWith('tel:+919845098450');
+});
+
+test('the lead bar makes room while the keyboard is open', async () => {
+  await openThread();
+  const keyboardEvent = { endCoordinates: { screenY: 500, height: 300 } };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(screen.queryByText('Convert to student')).toBeNull();
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+  expect(screen.getByText('Convert to student')).toBeOnTheScreen();
+});
+
+test('the push gateway is told when the session ends', async () => {
+  const pushGateway = { register: async () => {}, unregister: jest.fn(async () => {}) };
+  const { server } = await openThread({ services: { pushGateway } });
+  server.handlers[`POST ${THREAD_PATH}/messages`] = () => {
+    throw { status: 401, error: { code: 'unauthorized', message: 'Please sign in' } };
+  };
+  submitMessage('Yes');
+  await waitFor(() => expect(pushGateway.unregister).toHaveBeenCalledWith(PROVIDER.id));
 });
 
 test('the socket closes in the background, and the thread catches up in the foreground', async () => {

@@ -12,11 +12,12 @@ import { expect, test } from '../support/fixtures.js';
 import { getButton, getField, getText } from '../support/screen.js';
 
 /** Opens the app and resolves once its socket is ready, so that what follows must arrive live. */
-const openLiveApp = async (openApp, options) => {
-  const page = await openApp(options);
-  await new Promise((resolve) => {
+const openLiveApp = async (openApp, { as, path }) => {
+  const page = await openApp({ as, path: 'about:blank' });
+  const firstFrame = new Promise((resolve) => {
     page.on('websocket', (socket) => socket.once('framereceived', resolve));
   });
+  await Promise.all([firstFrame, page.goto(path)]);
   return page;
 };
 

@@ -2,7 +2,7 @@ import { NotificationSettingsScreen } from '../../screens/account/NotificationSe
 import { NotificationsScreen } from '../../screens/account/NotificationsScreen';
 import { EnquiryScreen } from '../../screens/learner/EnquiryScreen';
 import { MessagesScreen } from '../../screens/learner/MessagesScreen';
-import { LeadsScreen } from '../../screens/provider/LeadsScreen';
+import { LeadsScreen } from '../../screens/provider/leads/LeadsScreen';
 import { ThreadScreen } from '../../screens/shared/thread/ThreadScreen';
 
 const ALL_ROLES = ['learner', 'provider', 'admin'];

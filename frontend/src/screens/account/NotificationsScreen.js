@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Screen } from '../../components/layout';
 import { List } from '../../components/lists/List';
 import { NOTIFICATION_KINDS } from '../../components/notifications/notificationKinds';
-import { Button, Card, Column, IconButton, IconCircle, Row, Text } from '../../components/ui';
+import { Button, Card, Column, Icon, IconButton, IconCircle, Row, Text } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
 import { useToast } from '../../context/ToastContext';
 import {
@@ -30,9 +30,13 @@ const NotificationCard = ({ notification, now, onPress }) => {
   return (
     <Card onPress={onPress} style={!readAt && styles.unreadCard}>
       <Row gap="md" align="flex-start">
-        <View style={styles.iconRing}>
+        {readAt ? (
           <IconCircle name={icon} tone={tone} />
-        </View>
+        ) : (
+          <View style={styles.unreadIcon}>
+            <Icon name={icon} color={tone} />
+          </View>
+        )}
         <Column fill style={styles.content}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
@@ -115,7 +119,14 @@ export const NotificationsScreen = ({ navigation }) => {
 
 const useStyles = createStyles((colors) => ({
   unreadCard: { backgroundColor: colors.primaryTint },
-  iconRing: { borderWidth: 2, borderRadius: radius.round, borderColor: colors.card },
+  unreadIcon: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
   content: { gap: 2 },
   unreadDot: {
     width: 10,

@@ -1,10 +1,13 @@
 import { formatMessageTime } from '@chalklane/common/leads/format';
+import { useWindowDimensions, View } from 'react-native';
 import { DELIVERY_STATES, DeliveryIcon } from '../../../components/leads/DeliveryIcon';
 import { Button, Column, Row, Text, Touchable } from '../../../components/ui';
 import { createStyles, getShadow, spacing } from '../../../styles/theme';
 
 const BUBBLE_RADIUS = 18;
 const TAIL_RADIUS = 4;
+const CAPTION_CHARACTER_WIDTH = 7;
+const DELIVERY_ICON_WIDTH = 20;
 
 const describeMessage = ({ isOwn, text, sentAt, deliveryState }, otherPartyName) =>
   [
@@ -28,6 +31,10 @@ export const MessageBubble = ({ row, otherPartyName, onPress, onRetry }) => {
   const styles = useStyles();
   const { style, textColor, metaColor } = getAppearance(row);
   const tailStyle = row.isOwn ? styles.ownTail : styles.receivedTail;
+  const { fontScale } = useWindowDimensions();
+  const time = formatMessageTime(row.sentAt);
+  const metaWidth =
+    time.length * CAPTION_CHARACTER_WIDTH * fontScale + (row.isOwn ? DELIVERY_ICON_WIDTH : 0);
   return (
     <Column
       align={row.isOwn ? 'flex-end' : 'flex-start'}
@@ -40,12 +47,14 @@ export const MessageBubble = ({ row, otherPartyName, onPress, onRetry }) => {
         hitSlop={2}
         style={[styles.bubble, styles[style], row.startsGroup && tailStyle]}
       >
-        <Text color={textColor} style={styles.text}>
+        <Text color={textColor}>
           {row.text}
+          {/* Reserves room on the last line for the time, which is drawn over it. */}
+          <View style={{ width: spacing.sm + metaWidth, height: spacing.md }} />
         </Text>
         <Row gap="xs" style={styles.meta}>
           <Text variant="caption" color={metaColor}>
-            {formatMessageTime(row.sentAt)}
+            {time}
           </Text>
           {row.deliveryState && (
             <DeliveryIcon
@@ -71,10 +80,6 @@ const useStyles = createStyles((colors) => ({
   firstOfGroup: { paddingTop: spacing.sm, paddingBottom: 2 },
   inGroup: { paddingVertical: 2 },
   bubble: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: spacing.sm,
     maxWidth: '86%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -85,7 +90,6 @@ const useStyles = createStyles((colors) => ({
   failed: { backgroundColor: colors.dangerTint },
   ownTail: { borderTopRightRadius: TAIL_RADIUS },
   receivedTail: { borderTopLeftRadius: TAIL_RADIUS },
-  text: { maxWidth: '100%' },
-  meta: { flexGrow: 1, justifyContent: 'flex-end', marginBottom: -2 },
+  meta: { position: 'absolute', right: spacing.md, bottom: 6 },
   failure: { maxWidth: '92%' },
 }));

@@ -110,7 +110,7 @@ export const MessageList = ({ lead, rows, olderCursor, otherPartyName }) => {
 
 const useStyles = createStyles((colors) => ({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  header: { minHeight: 76, justifyContent: 'center', paddingTop: spacing.sm },
+  header: { minHeight: 76, justifyContent: 'center', paddingTop: spacing.xl },
   separator: { paddingTop: spacing.md },
   unreadLine: { flex: 1, height: 1, backgroundColor: colors.primary },
   jumpButton: {

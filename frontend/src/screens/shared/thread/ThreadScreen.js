@@ -2,9 +2,10 @@ import { formatPhone } from '@chalklane/common/phone';
 import { useState } from 'react';
 import { QueryScreen, Screen } from '../../../components/layout';
 import { getOtherParty } from '../../../components/leads/getOtherParty';
-import { Avatar, IconButton, Notice } from '../../../components/ui';
+import { Avatar, Divider, IconButton, Notice } from '../../../components/ui';
 import { useAuth } from '../../../context/AuthContext';
 import { useLead } from '../../../hooks/leads';
+import { useIsKeyboardOpen } from '../../../hooks/useIsKeyboardOpen';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
@@ -23,7 +24,7 @@ const ThreadFooter = ({ lead, isProvider, onUnblock }) => {
     <Notice
       tone="muted"
       icon="ban-outline"
-      message="You blocked them, so neither of you can write here."
+      message="You have blocked them."
       action={{ title: 'Unblock', onPress: onUnblock }}
     />
   );
@@ -36,6 +37,8 @@ const Thread = ({ lead }) => {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const isProvider = user.role === 'provider';
+  // With the keyboard open, a small phone needs the room for messages.
+  const hasLeadBar = !useIsKeyboardOpen() && isProvider;
   const { name, photoUrl, phone } = getOtherParty(lead, user);
 
   return (
@@ -68,8 +71,10 @@ const Thread = ({ lead }) => {
         />
       }
     >
-      {isProvider && (
+      {hasLeadBar ? (
         <LeadBar lead={lead} leadActions={leadActions} onEditNote={() => setOpenSheet('note')} />
+      ) : (
+        <Divider />
       )}
       <Conversation lead={lead} />
       {openSheet === 'menu' && (

@@ -1,0 +1,91 @@
+import { DAY_MS } from '@chalklane/common/durations';
+import { formatWaitingTime } from '@chalklane/common/leads/format';
+import { LEAD_STATUSES } from '@chalklane/common/leads/status';
+import { joinCaption } from '@chalklane/common/text';
+import { useState } from 'react';
+import { Screen, Toolbar } from '../../../components/layout';
+import { FollowUpBadge } from '../../../components/leads/FollowUpBadge';
+import { LeadStatusBadge } from '../../../components/leads/LeadStatusBadge';
+import { ThreadCard } from '../../../components/leads/ThreadCard';
+import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
+import { List } from '../../../components/lists/List';
+import { Badge, SearchBar } from '../../../components/ui';
+import { useListingScope } from '../../../context/ListingScopeContext';
+import { useLeads } from '../../../hooks/leads';
+import { useNow } from '../../../hooks/useNow';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { EMPTY_STATUSES, getFirstLeadAdvice, NO_MATCHES } from './emptyStates';
+import { StatusTabs } from './StatusTabs';
+
+const LeadCard = ({ lead, showsListing, now }) => (
+  <ThreadCard
+    lead={lead}
+    now={now}
+    caption={joinCaption([
+      lead.studentName && `For ${lead.studentName}`,
+      showsListing && lead.listingName,
+    ])}
+  >
+    <LeadStatusBadge status={lead.status} />
+    {lead.status === 'new' && (
+      <Badge
+        icon="time-outline"
+        tone={now - new Date(lead.createdAt) < DAY_MS ? 'warning' : 'danger'}
+        label={formatWaitingTime(lead.createdAt, now)}
+      />
+    )}
+    <FollowUpBadge lead={lead} />
+  </ThreadCard>
+);
+
+export const LeadsScreen = ({ navigation, route }) => {
+  const now = useNow();
+  const { listings, listingId } = useListingScope();
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const status = LEAD_STATUSES.find((candidate) => candidate === route.params?.status);
+  const leadsQuery = useLeads({ listingId, status, q });
+  // The unfiltered list supplies the counts, so they stay in place while another tab loads.
+  const allLeads = useLeads({ listingId }).data;
+  const hasNoLeads = allLeads?.items.length === 0;
+
+  const getEmptyState = () => {
+    if (!hasNoLeads && (q || status)) return q ? NO_MATCHES : EMPTY_STATUSES[status];
+    const { message, actionTitle, screen } = getFirstLeadAdvice(
+      listings.filter(({ id }) => !listingId || id === listingId),
+    );
+    return {
+      icon: 'chatbubbles-outline',
+      title: 'No leads yet',
+      message,
+      action: { title: actionTitle, onPress: () => navigation.navigate(screen) },
+    };
+  };
+
+  return (
+    <Screen title="Leads">
+      <ListingSwitcher allowsAll />
+      {!hasNoLeads && (
+        <>
+          <Toolbar>
+            <SearchBar placeholder="Search leads" value={searchText} onChangeText={setSearchText} />
+          </Toolbar>
+          <StatusTabs
+            counts={allLeads?.statusCounts}
+            value={status}
+            onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
+          />
+        </>
+      )}
+      <List
+        key={`${listingId}:${status}`}
+        query={leadsQuery}
+        empty={getEmptyState()}
+        keyboardDismissMode="on-drag"
+        renderItem={({ item: lead }) => (
+          <LeadCard lead={lead} showsListing={listings.length > 1 && !listingId} now={now} />
+        )}
+      />
+    </Screen>
+  );
+};
