@@ -16,8 +16,8 @@ const expandFieldGroups = (fields) =>
 const pickFields = (values, fields) =>
   Object.fromEntries(expandFieldGroups(fields).map((field) => [field, values[field]]));
 
-// JSON has no NaN, which is what a number field holds for text that is not a number.
-const serializeValue = (value) =>
+/** JSON that tells null from NaN, which a number field holds for text that is not a number. */
+export const serializeValue = (value) =>
   JSON.stringify(value, (_key, child) => (Number.isNaN(child) ? 'NaN' : child));
 
 /** Returns the fields of `values` that differ from `savedValues`, or null if none does. */

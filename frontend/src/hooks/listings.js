@@ -4,7 +4,7 @@ import { useAuth } from '../context/AuthContext';
 import { useInvalidatingMutation } from './queryHelpers';
 import { useStoredState } from './useStoredState';
 
-export const listingKeys = {
+const listingKeys = {
   all: ['listings'],
   own: ['listings', 'own'],
   editable: (id) => ['listings', 'editable', id],

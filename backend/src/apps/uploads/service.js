@@ -60,12 +60,6 @@ export const readVisibleUpload = async ({ db, files }, user, id) => {
   return { ...upload, bytes: await files.readFile(id) };
 };
 
-/** Returns the row with its `bytes`. The caller checks access. */
-export const readUpload = async ({ db, files }, id) => ({
-  ...requireFound(await queries.findUpload(db, id)),
-  bytes: await files.readFile(id),
-});
-
 export const readThumbnail = async ({ db, files }, id) => {
   const upload = await queries.findUpload(db, id);
   if (upload?.kind !== 'photo') throw new NotFoundError();

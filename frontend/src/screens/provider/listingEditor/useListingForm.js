@@ -1,4 +1,4 @@
-import { getEdits, planSave } from '@chalklane/common/listings/formChanges';
+import { getEdits, planSave, serializeValue } from '@chalklane/common/listings/formChanges';
 import { toFormValues, toListingFields } from '@chalklane/common/listings/formValues';
 import { createListingFormSchema } from '@chalklane/common/schemas/listingForm';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -28,6 +28,7 @@ export const useListingForm = (listingId, listing) => {
   const values = useWatch({ control: form.control });
   const edits = getEdits(values, savedValues);
   const editsJson = JSON.stringify(edits);
+  const editsKey = serializeValue(edits);
 
   // A save that is in flight, or whose reply was lost, may or may not have been applied.
   const isServerCopyUnknown = saveListing.isPending || saveListing.isError;
@@ -59,7 +60,7 @@ export const useListingForm = (listingId, listing) => {
       if (isOnline) autosave();
     }, DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [editsJson, isOnline, form]);
+  }, [editsKey, isOnline, form]);
 
   useEffect(
     () => () => {
