@@ -86,6 +86,9 @@ export const up = (db) =>
     declare
       factor integer := tg_argv[0];
     begin
+      -- An upsert fires the insert and the update triggers, also those with no rows.
+      if not exists (select from changed_marks) then return null; end if;
+
       insert into enrolment_attendance_totals as t
       select e.id, factor * count(*), factor * count(*) filter (where c.mark <> 'absent'),
         (select count(*) from attendance a where a.enrolment_id = e.id and a.date > coalesce(

@@ -6,12 +6,12 @@ import {
   MISSED_REGISTER_DAYS,
 } from '@chalklane/common/attendance/marks';
 import { getDayPlan } from '@chalklane/common/attendance/schedule';
-import { getMonth, shiftDate, shiftMonth } from '@chalklane/common/dates';
+import { getMonth, listDates, shiftDate, shiftMonth } from '@chalklane/common/dates';
 import { listOwnedListings } from '../listings/service.js';
 import { addCalendarEntries, getTodayRange, listActiveSchedules } from './schedules.js';
 import * as queries from './totalQueries.js';
 
-const MAX_LIST_ITEMS = 200;
+const MAX_LIST_ITEMS = 100;
 const TREND_MONTH_COUNT = 6;
 
 const listBatchIds = (schedules) => schedules.map(({ batchId }) => batchId);
@@ -23,22 +23,18 @@ const mapByToday = (schedules, getValue) =>
 const listMissedRegisters = async (context, schedules) => {
   const { from, to } = getTodayRange(context);
   const range = { from: shiftDate(from, -MISSED_REGISTER_DAYS), to };
-  const [unmarkedRows, schedulesWithEntries] = await Promise.all([
-    queries.listUnmarkedDates(context.db, listBatchIds(schedules), range),
-    addCalendarEntries(context, schedules, range),
-  ]);
-  const unmarkedDates = new Map(unmarkedRows.map(({ batchId, dates }) => [batchId, dates]));
-  const firstDates = mapByToday(schedules, (today) => shiftDate(today, -MISSED_REGISTER_DAYS));
-  const registers = schedulesWithEntries
-    .flatMap((schedule) => {
-      const { batchId, batchName, createdOn, today } = schedule;
-      return unmarkedDates
-        .get(batchId)
-        .filter((date) => date >= firstDates.get(today) && date >= createdOn && date < today)
-        .map((date) => ({ batchId, batchName, date, ...getDayPlan(schedule, date).times }))
-        .filter(({ start }) => start);
-    })
-    .sort((first, second) => second.date.localeCompare(first.date));
+  const recentDates = mapByToday(schedules, (today) =>
+    listDates(shiftDate(today, -MISSED_REGISTER_DAYS), shiftDate(today, -1)),
+  );
+  const classes = (await addCalendarEntries(context, schedules, range)).flatMap((schedule) => {
+    const { batchId, batchName, createdOn, today } = schedule;
+    return recentDates.get(today).flatMap((date) => {
+      const { times } = getDayPlan(schedule, date);
+      return times && date >= createdOn ? { batchId, batchName, date, ...times } : [];
+    });
+  });
+  const registers = await queries.filterUnmarkedClasses(context.db, classes);
+  registers.sort((first, second) => second.date.localeCompare(first.date));
   return { items: registers.slice(0, MAX_LIST_ITEMS), total: registers.length };
 };
 

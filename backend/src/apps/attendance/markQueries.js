@@ -54,17 +54,18 @@ export const listMarksOutside = (db, enrolmentId, { joinedAt, leftAt = null }) =
     { enrolmentId, joinedAt, leftAt },
   );
 
-/** Lists the marks that a calendar entry covers. */
+/** Lists the marks that a calendar entry covers. The daily totals skip the days without any. */
 export const listCoveredMarks = (db, { listingId, batchId, studentId, from, to }) =>
-  db('attendance as a')
-    .join('enrolments as e', 'e.id', 'a.enrolmentId')
-    .join('batches as b', 'b.id', 'e.batchId')
+  db('batches as b')
+    .join('dailyAttendanceTotals as t', 't.batchId', 'b.id')
+    .join('enrolments as e', 'e.batchId', 't.batchId')
+    .join('attendance as a', { 'a.enrolmentId': 'e.id', 'a.date': 't.date' })
     .where({
       'b.listingId': listingId,
-      ...(batchId && { 'e.batchId': batchId }),
+      ...(batchId && { 'b.id': batchId }),
       ...(studentId && { 'e.studentId': studentId }),
     })
-    .whereBetween('a.date', [from, to])
+    .whereBetween('t.date', [from, to])
     .select('a.enrolmentId', 'a.batchId', 'a.date');
 
 export const listMarkChanges = (db, batchId, date, limit) =>
@@ -98,8 +99,8 @@ export const listEnrolmentMarks = (db, batchIds, { from, to }, enrolmentId = nul
          json_object_agg(date, note) filter (where note <> '') as notes
        from attendance where enrolment_id = e.id and date between :from and :to
      ) m
-     where e.batch_id = any(:batchIds) and coalesce(e.id = :enrolmentId,
-       e.left_at is null or e.left_at >= :from or m.marks is not null)
+     where e.batch_id = any(:batchIds) and (e.id = :enrolmentId or cast(:enrolmentId as uuid) is null)
+       and (e.id = :enrolmentId or e.left_at is null or e.left_at >= :from or m.marks is not null)
      order by lower(s.name), e.joined_at, e.id`,
     { batchIds, from, to, enrolmentId },
   );

@@ -35,29 +35,30 @@ export const sumTotalsSince = (db, listingIds, fromDates) =>
     { listingIds, fromDates },
   );
 
-/** For each of `batchIds`: the `dates` from `from` to `to` with an expected student and no mark. */
-export const listUnmarkedDates = (db, batchIds, { from, to }) =>
-  queryRows(
+/** Returns those of `classes` (`{batchId, date}`) that have an expected student and no mark. */
+export const filterUnmarkedClasses = async (db, classes) => {
+  const rows = await queryRows(
     db,
-    `select b.id as batch_id, array(
-       select cast(d.date as text)
-       from (
-         select cast(:from as date) + generate_series(0, cast(:to as date) - cast(:from as date))
-         except
-         select date from daily_attendance_totals
-         where batch_id = b.id and date >= :from and marked_count > 0
-       ) d(date)
-       where exists (
-         select from enrolments e
-         where e.batch_id = b.id and d.date between e.joined_at and coalesce(e.left_at, 'infinity')
-           and not exists (select from calendar_entries c
-             where c.student_id = e.student_id and d.date between c."from" and c."to")
-         offset 0
-       )
-     ) as dates
-     from unnest(cast(:batchIds as uuid[])) as b(id)`,
-    { batchIds, from, to },
+    `with unmarked as materialized (
+       select * from unnest(cast(:batchIds as uuid[]), cast(:dates as date[]))
+         with ordinality as d(batch_id, date, position)
+       where coalesce((select marked_count from daily_attendance_totals
+         where batch_id = d.batch_id and date = d.date), 0) = 0
+     )
+     select position from unmarked d
+     cross join lateral (
+       select from enrolments e
+       where e.batch_id = d.batch_id
+         and d.date between e.joined_at and coalesce(e.left_at, 'infinity')
+         and not exists (select from calendar_entries c
+           where c.student_id = e.student_id and d.date between c."from" and c."to")
+       limit 1
+     ) expected_student
+     order by position`,
+    { batchIds: classes.map(({ batchId }) => batchId), dates: classes.map(({ date }) => date) },
   );
+  return rows.map(({ position }) => classes[position - 1]);
+};
 
 /**
  * Lists the first `limit` active enrolments of `batchIds` whose totals `t` meet the SQL `condition`,
@@ -66,15 +67,14 @@ export const listUnmarkedDates = (db, batchIds, { from, to }) =>
 const listFlaggedEnrolments = (db, { condition, order }, bindings) =>
   queryRows(
     db,
-    `select t.*, s.name as student_name
+    `select t.*, (select name from students where id = t.student_id) as student_name
      from (
        select t.*, e.batch_id, e.student_id, count(*) over () as total
        from enrolments e join enrolment_attendance_totals t on t.enrolment_id = e.id
        where e.batch_id = any(:batchIds) and e.status = 'active' and ${condition}
        order by ${order}, e.id limit :limit
      ) t
-     join students s on s.id = t.student_id
-     order by ${order}, s.name`,
+     order by ${order}, student_name`,
     bindings,
   );
 
