@@ -33,9 +33,11 @@ export const up = (db) =>
     create index search_entries_by_cell on search_entries (term, cell) include (x, y, z, listing_id,
       fee_key, rating_key, travel_squared_chord, facets, plan_keys, offering_facets, name_text);
     create index search_entries_by_fee on search_entries (zone, fee_key, listing_id)
-      include (x, y, z, travel_squared_chord, facets, offering_facets) where term = 0;
+      include (x, y, z, travel_squared_chord, facets, plan_keys, offering_facets)
+      where term = 0;
     create index search_entries_by_rating on search_entries (zone, rating_key, listing_id)
-      include (x, y, z, fee_key, travel_squared_chord, facets, offering_facets) where term = 0;
+      include (x, y, z, fee_key, travel_squared_chord, facets, plan_keys, offering_facets)
+      where term = 0;
 
     create table search_index_versions (fingerprint text primary key);
   `);

@@ -2,6 +2,7 @@ import { createBindings } from '../../platform/preparedReader.js';
 import { bindCellRuns, compileScans, limitToCircle, selectFromCells } from './scanSql.js';
 
 const MAX_IDS_PER_POINT = 10;
+const TILE_ROW_STRIDE = 1e8;
 
 /**
  * Groups the matches inside `area` by tiles of `tileHeight` × `tileWidth` degrees. Longitudes are
@@ -18,16 +19,23 @@ export const listTiles = (context, criteria, { area, scanBox, tileHeight, tileWi
   const isOnePoint = 'min(lat) = max(lat) and min(lng) = max(lng)';
   const collectAtOnePoint = (column) =>
     `case when ${isOnePoint} then (array_agg(${column}))[:${MAX_IDS_PER_POINT}] else '{}' end`;
+  const tile = `floor(lat / ${bind(tileHeight, 'float8')}) * ${TILE_ROW_STRIDE}
+    + floor(lng / ${bind(tileWidth, 'float8')})`;
+  // Behind `offset 0` the planner expects few tiles, and hashes the rows instead of sorting them.
   return context.preparedReader.queryRows(
     `select count(*), avg(lat) as lat, avg(lng) as lng,
        min(lat) as south, max(lat) as north, min(lng) as west, max(lng) as east,
        ${collectAtOnePoint('listing_id')} as "listingIds",
        ${collectAtOnePoint('plan_amount::float8')} as "planAmounts"
-     from (${selectFromCells(circleScans, columns, bindCellRuns(bind, scanBox))}) as match,
-       lateral (select signed_lng + case when signed_lng < ${west} then 360 else 0 end) as point (lng)
-     where lat between ${bind(area.south, 'float8')} and ${bind(area.north, 'float8')}
-       and lng <= ${bind(area.east, 'float8')}
-     group by floor(lat / ${bind(tileHeight, 'float8')}), floor(lng / ${bind(tileWidth, 'float8')})`,
+     from (
+       select listing_id, plan_amount, lat, lng, ${tile} as tile
+       from (${selectFromCells(circleScans, columns, bindCellRuns(bind, scanBox))}) as match,
+         lateral (select signed_lng + case when signed_lng < ${west} then 360 else 0 end) as point (lng)
+       where lat between ${bind(area.south, 'float8')} and ${bind(area.north, 'float8')}
+         and lng <= ${bind(area.east, 'float8')}
+       offset 0
+     ) as tiled_match
+     group by tile`,
     values,
   );
 };

@@ -53,11 +53,15 @@ const selectFromRings = ({ bind, criteria, scans, sortKey, columns, after, limit
     order by ring.ordinality limit ${limit}`;
 };
 
-/** Selects each zone's best matches from the index on `sortKey`, none worse than the sample's. */
-const selectFromZones = ({ bind, squaredChord, sortKey, columns, limit }, scan, box) => {
+/**
+ * Selects each zone's best matches from its fee or rating index, none worse than the sample's. That
+ * bound holds for the fee of one period too, which is never below the listing's lowest fee.
+ */
+const selectFromZones = ({ bind, criteria, squaredChord, columns, limit }, scan, box) => {
+  const indexedKey = criteria.sort === 'fee' ? 'fee_key' : 'rating_key';
   const conditions = [
     `term = ${UNIVERSAL_TERM} and zone = zone_number`,
-    `${sortKey} <= (select max(sort_key) from sample_page)`,
+    `${indexedKey} <= (select max(sort_key) from sample_page)`,
     ...compileFilters(bind, scan.impliedFilters, squaredChord),
     ...scan.conditions,
   ];
@@ -83,11 +87,9 @@ const selectCountedPage = (plan) => {
   } else {
     const position = `(${bind(Math.floor(after[0]), 'int8')}, ${bind(after[1], 'uuid')})`;
     scans = addCondition(scans, `(${sortKey}, listing_id) > ${position}`);
-    // The zone indexes hold neither names nor fee plans.
+    // The zone indexes hold no names.
     const selectCandidates = (scan) =>
-      scan.hasNameMatch || criteria.fee.period
-        ? selectFromCells([scan], columns, runs)
-        : selectFromZones(plan, scan, box);
+      scan.hasNameMatch ? selectFromCells([scan], columns, runs) : selectFromZones(plan, scan, box);
     candidates = scans.map(selectCandidates).join(' union all ');
   }
   return `
