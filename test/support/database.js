@@ -42,9 +42,9 @@ const getTemplateName = () => {
   return `chalklane_template_${hash.digest('hex').slice(0, 12)}`;
 };
 
-/** Leaves only the job queue and the places, which are slow to load and rarely change. */
-const fillTemplate = async (databaseUrl) => {
-  const context = createContext(
+/** Creates a Context for work that uses the database alone: no mail is sent and no file is stored. */
+export const createDatabaseContext = (databaseUrl) =>
+  createContext(
     createDevSettings({
       DATABASE_URL: databaseUrl,
       SMTP_URL: 'smtp://127.0.0.1',
@@ -52,6 +52,10 @@ const fillTemplate = async (databaseUrl) => {
       UPLOADS_DIRECTORY: os.tmpdir(),
     }),
   );
+
+/** Leaves only the job queue and the places, which are slow to load and rarely change. */
+const fillTemplate = async (databaseUrl) => {
+  const context = createDatabaseContext(databaseUrl);
   try {
     await migrateJobQueue(context);
     await context.db.migrate.up({ directory: MIGRATIONS_DIRECTORY, name: '001_places.js' });
