@@ -21,6 +21,11 @@
         display: flex;
         height: 100%;
       }
+      /* Covered screens keep their layout, as on a phone, or their lists lose the scroll position. */
+      div[style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
+        display: flex !important;
+        visibility: hidden;
+      }
       * {
         scrollbar-width: none;
       }
