@@ -5,6 +5,9 @@ import { ServicesProvider } from '../src/context/ServicesContext';
 import { map } from '../src/services/map';
 import { buildUser, renderApp } from './support/renderApp';
 
+// jest-expo mocks the native module of Expo Go, which has a map without a key.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 const AVAILABLE_MAP = { ...map, isAvailable: true };
 
 const LISTING = {
