@@ -8,7 +8,7 @@ import { createRandom } from '../random.js';
 import { generateReply, generateReviewText } from '../reviewTexts.js';
 
 const REVIEWER_COUNT = 400;
-const REVIEW_COUNTS = [0, 0, 1, 2, 3, 4, 5, 7, 9, 14];
+const REVIEW_COUNTS = [0, 0, 3, 4, 4, 5, 6, 8, 10, 14];
 const EXCELLENT_STARS = [5, 5, 5, 5, 4];
 const STAR_DISTRIBUTIONS = [EXCELLENT_STARS, [5, 5, 5, 4, 4, 3], [5, 5, 4, 4, 4, 3, 2]];
 

@@ -114,7 +114,7 @@ export const ListingCard = ({ listing, searchSummary, isCompact, style }) => {
               </Text>
               <Row wrap style={styles.figures}>
                 <RatingLabel {...listing} />
-                <Text variant="small" numberOfLines={1}>
+                <Text variant="small" numberOfLines={1} style={styles.place}>
                   {placeText}
                 </Text>
               </Row>
@@ -139,6 +139,8 @@ const styles = StyleSheet.create({
   compactCover: { width: 72, height: 72 },
   name: { marginRight: spacing.xxl },
   figures: { rowGap: 0 },
+  // A long locality is cut short. The line wraps only if the distance would not fit.
+  place: { flexBasis: 88, flexGrow: 1 },
   footer: { paddingLeft: spacing.md },
   checkbox: {
     flexDirection: 'row',

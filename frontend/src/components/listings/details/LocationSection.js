@@ -16,7 +16,7 @@ const TOWN_AREA = {
   note: 'This listing is placed at the centre of its town, so the distance is approximate.',
 };
 const PIN_VIEW_RADIUS_KM = 0.8;
-const AREA_VIEW_FACTOR = 2.5;
+const AREA_VIEW_FACTOR = 4;
 
 /** Returns undefined if the listing's public point is exact. */
 const getArea = ({ locationApproximate, addressPrivate }) => {

@@ -1,5 +1,6 @@
 import { getListingTypeLabel } from '@chalklane/common/catalogue';
 import { formatDistance } from '@chalklane/common/geo';
+import { getLowestFee } from '@chalklane/common/listings/feePlans';
 import { summarizeListing } from '@chalklane/common/listings/format';
 import { formatMoney } from '@chalklane/common/money';
 import { formatRating } from '@chalklane/common/reviews';
@@ -21,13 +22,13 @@ const describeExperience = ({ experienceYears }) =>
 
 /** Reads the plans, since an unsaved draft has no `feeFrom`. */
 const describeLowestFee = ({ feePlans, currency }) => {
-  const [plan] = [...feePlans].sort((first, second) => first.amount - second.amount);
-  if (!plan) return null;
+  const { feeFrom, feePeriod } = getLowestFee(feePlans);
+  if (feeFrom === null) return null;
   return {
     color: 'success',
     prefix: feePlans.length > 1 && 'from ',
-    value: plan.amount === 0 ? 'Free' : formatMoney(plan.amount, currency),
-    label: `per ${plan.period}`,
+    value: feeFrom === 0 ? 'Free' : formatMoney(feeFrom, currency),
+    label: `per ${feePeriod}`,
   };
 };
 

@@ -69,8 +69,6 @@ export const FeesSection = ({ listing }) => (
   />
 );
 
-const formatTimeZone = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
-
 export const TimingsSection = ({ listing }) => (
   <TableSection
     title="Timings"
@@ -79,7 +77,7 @@ export const TimingsSection = ({ listing }) => (
       caption: label,
       value: formatTimeRange(start, end),
     }))}
-    footnote={listing.timeZone && `Times are in ${formatTimeZone(listing.timeZone)} time.`}
+    footnote={listing.timeZone && `Times are local (${listing.timeZone.replaceAll('_', ' ')}).`}
   />
 );
 
