@@ -7,20 +7,22 @@ import { useNavigation } from '@react-navigation/native';
 import { BarChart } from '../../../components/charts/BarChart';
 import { Card, Column, Section, StatGrid, StatTile, Text } from '../../../components/ui';
 
-/** Returns `{month, collected}` for each month of `dashboard` in `currency`, oldest first. */
+/** Returns `{month, collected}` in `currency` for each month since the first that has a payment. */
 const listMonthlyCollections = ({ pastCollections, feeTotals }, currency) => {
   const collections = [
     ...pastCollections,
     ...feeTotals.map((totals) => ({ ...totals, month: totals.collectionMonth })),
   ].filter((collection) => collection.currency === currency);
   const months = [...new Set(collections.map(({ month }) => month))].sort();
-  return months.map((month) => ({
+  const sums = months.map((month) => ({
     month,
     collected: sumProperty(
       collections.filter((collection) => collection.month === month),
       'collected',
     ),
   }));
+  const firstIndex = sums.findIndex(({ collected }) => collected > 0);
+  return firstIndex === -1 ? [] : sums.slice(firstIndex);
 };
 
 const CollectionChart = ({ months, currency }) => (

@@ -54,7 +54,7 @@ const ReminderSummary = ({ readyCount, remindedCount, withoutAppCount, feesWitho
         <Column>
           <Text variant="bodyStrong">Not on the app ({withoutAppCount})</Text>
           <Text variant="small" color="muted">
-            Send each its text by WhatsApp or SMS.
+            Share their reminders by WhatsApp or SMS.
             {withoutAppCount > feesWithoutApp.length &&
               ` These are the oldest ${feesWithoutApp.length}; filter by batch to see others.`}
           </Text>

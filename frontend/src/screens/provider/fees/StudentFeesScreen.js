@@ -1,25 +1,25 @@
 import { useMemo } from 'react';
 import { FeeList } from '../../../components/fees/FeeList';
-import { Screen } from '../../../components/layout';
+import { QueryScreen, Screen } from '../../../components/layout';
 import { Fab, IconButton } from '../../../components/ui';
 import { useFeeList, useShareLedger } from '../../../hooks/fees';
+import { useStudent } from '../../../hooks/students';
 
-export const StudentFeesScreen = ({ navigation, route }) => {
-  const { studentId } = route.params;
-  const filters = useMemo(() => ({ studentId }), [studentId]);
+const StudentFees = ({ student, navigation }) => {
+  const filters = useMemo(() => ({ studentId: student.id }), [student.id]);
   const query = useFeeList(filters);
   const { shareLedger, isPending } = useShareLedger(filters);
-  const latestFee = query.data?.items[0];
-  const addDue = () =>
-    navigation.navigate('FeeEditor', {
-      batchId: latestFee?.batchId,
-      enrolmentId: latestFee?.enrolmentId,
-    });
+
+  const addDue = () => {
+    const { enrolments } = student;
+    const { id, batchId } = enrolments.find(({ status }) => status === 'active') ?? enrolments[0];
+    navigation.navigate('FeeEditor', { batchId, enrolmentId: id });
+  };
 
   return (
     <Screen
       title="Fees"
-      subtitle={latestFee?.studentName}
+      subtitle={student.name}
       actions={
         <IconButton
           icon="download-outline"
@@ -42,3 +42,9 @@ export const StudentFeesScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+export const StudentFeesScreen = ({ navigation, route }) => (
+  <QueryScreen title="Fees" query={useStudent(route.params.studentId)}>
+    {(student) => <StudentFees student={student} navigation={navigation} />}
+  </QueryScreen>
+);

@@ -28,8 +28,8 @@ const ScheduleNotice = ({ listing, isRunning }) => {
       icon="repeat-outline"
       message={
         isRunning
-          ? 'Each student gets a due on the 1st of every month. Changes here leave the dues already raised as they are.'
-          : `Each student gets a due for ${monthText} now, and then one on the 1st of every month. Earlier months are not billed.`
+          ? 'Each student is billed at the start of every month. A change here doesn’t alter the dues already raised.'
+          : `Each student is billed for ${monthText} now, and then at the start of every month. Earlier months are not billed.`
       }
     />
   );
