@@ -17,9 +17,11 @@ export const FeeCard = ({ fee, showsStudent = true, onPay }) => {
           {showsStudent && <Avatar name={fee.studentName} />}
           <Column fill>
             <Row align="flex-start">
-              <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
-                {showsStudent ? fee.studentName : (fee.note ?? 'Fee')}
-              </Text>
+              <Column fill>
+                <Text variant="bodyStrong" numberOfLines={2}>
+                  {showsStudent ? fee.studentName : (fee.note ?? 'Fee')}
+                </Text>
+              </Column>
               <Text variant="bodyStrong" style={styles.amount}>
                 {formatMoney(getHeadlineAmount(fee), fee.currency)}
               </Text>
@@ -48,7 +50,6 @@ export const FeeCard = ({ fee, showsStudent = true, onPay }) => {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  title: { flex: 1 },
   amount: { flexShrink: 0 },
   badges: { paddingVertical: spacing.sm },
   footer: {
