@@ -43,6 +43,9 @@ for (const [description, q, expectedLabel] of [
   ['a town with its district', 'Khanna, Ludhiana, Punjab', 'Khanna, Punjab'],
   ['a US state code', 'Springfield, IL', 'Springfield, Illinois'],
   ['a five-digit house number', '10001 Main Street, Houston', 'Houston, Texas'],
+  ['a British postcode', '3 Market Place, Boston PE21 6EH', 'Boston, England'],
+  ['a Canadian postcode', '300 Dufferin Avenue, London N6B 1Z2', 'London, Ontario'],
+  ['a street that follows its street word', 'Jalan Surabaya 10, Bogor', 'Bogor, West Java'],
   ['a town with its country', 'Hyderabad, Pakistan', 'Hyderabad, Sindh'],
 ]) {
   test(`${description} is understood: "${q}"`, async () => {

@@ -17,12 +17,22 @@ const MAX_SEGMENT_WORDS = 16;
 
 const WEIGHTS = { wholeSegment: 1, qualified: 0.85, segmentEnd: 0.7, inner: 0.45, street: 0.25 };
 const LANDMARK_FACTOR = 0.7;
+const GENERIC_NAME_FACTOR = 0.7;
 const DECAY_PER_SEGMENT = 0.03;
+
+/** The data lacks these postcodes, but their formats tell the country. */
+const POSTCODE_FORMATS = {
+  GB: /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[ABD-HJLNP-UW-Z]{2}\b(?=\D*$)/,
+  CA: /\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b(?=\D*$)/,
+};
 
 const createWordSet = (text) => new Set(text.split(/\s+/));
 
 const STREET_WORDS = createWordSet(`road street st marg avenue ave highway expressway lane drive dr
   boulevard blvd way salai sarani bypass flyover main link`);
+
+/** Words that come before a street's name, as in "Rue de Lyon". */
+const STREET_PREFIXES = createWordSet('rue boulevard avenue avenida calle rua via jalan jl');
 
 const LANDMARK_WORDS = createWordSet('near opposite opp behind beside next off above');
 
@@ -39,25 +49,31 @@ const GENERIC_WORDS = new Set([
     shop plot flat house home unit suite building tower towers complex mall plaza market bazar bazaar
     hotel hospital school college bank temple church park garden gardens colony nagar layout cross
     circle square chowk centre center station railway metro bus stand gate office industrial estate
-    national high place corner court airport`),
+    national high place corner court airport lake hill hills`),
 ]);
 
 const isNumber = (word) => /^\d/.test(word);
 
 const isQualifier = (word) => isNumber(word) || QUALIFIERS.has(word) || LANDMARK_WORDS.has(word);
 
+const isDistinctive = (word) => word.length > 1 && !isNumber(word) && !GENERIC_WORDS.has(word);
+
+// Short words after a name are usually its state, as in "Sydney NSW 2000".
+const isSuffix = (word) => isQualifier(word) || word.length <= 3;
+
 const isPlaceName = (words, isWholeSegment) => {
   if (words.length === 2 && words[0] === 'sector' && isNumber(words[1])) return true;
   // "Park Street" and "New Town" are places, although each of their words is generic.
   if (isWholeSegment && words.length > 1 && !words.some(isNumber)) return true;
-  return words.some((word) => word.length > 1 && !isNumber(word) && !GENERIC_WORDS.has(word));
+  return words.some(isDistinctive);
 };
 
 const getNameWeight = (wordsBefore, wordsAfter) => {
   if (wordsBefore.length === 0 && wordsAfter.every(isNumber)) return WEIGHTS.wholeSegment;
   // "Mysore Road" leads to Mysore, and is somewhere else.
   if (wordsAfter.slice(0, 2).some((word) => STREET_WORDS.has(word))) return WEIGHTS.street;
-  if (!wordsAfter.every(isQualifier)) return WEIGHTS.inner;
+  if (STREET_PREFIXES.has(wordsBefore.find((word) => !isNumber(word)))) return WEIGHTS.street;
+  if (!wordsAfter.every(isSuffix)) return WEIGHTS.inner;
   return wordsBefore.every(isQualifier) ? WEIGHTS.qualified : WEIGHTS.segmentEnd;
 };
 
@@ -73,10 +89,14 @@ function* listSegmentPhrases(words) {
       continue;
     }
     const wordsBefore = words.slice(0, start);
-    const factor = LANDMARK_WORDS.has(words[0]) ? LANDMARK_FACTOR : 1;
+    const landmarkFactor = LANDMARK_WORDS.has(words[0]) ? LANDMARK_FACTOR : 1;
     for (let end = start + 1; end <= Math.min(words.length, start + MAX_PHRASE_WORDS); end += 1) {
-      if (!isPlaceName(words.slice(start, end), end - start === words.length)) continue;
-      const weight = factor * getNameWeight(wordsBefore, words.slice(end));
+      const nameWords = words.slice(start, end);
+      if (!isPlaceName(nameWords, nameWords.length === words.length)) continue;
+      const nameFactor = nameWords.every((word) => GENERIC_WORDS.has(word))
+        ? GENERIC_NAME_FACTOR
+        : 1;
+      const weight = landmarkFactor * nameFactor * getNameWeight(wordsBefore, words.slice(end));
       yield { start, end, weight, isPostcode: false };
     }
   }
@@ -84,7 +104,8 @@ function* listSegmentPhrases(words) {
 
 /** The end of an address names its place, so a very long one loses its beginning. */
 const splitSegments = (address) =>
-  address
+  Object.values(POSTCODE_FORMATS)
+    .reduce((text, format) => text.replace(format, ','), address)
     .replace(/\b([1-9]\d\d) (\d{3})(?=\W*(india\W*)?$)/i, '$1$2')
     .split(/[,;\n/]| - /)
     .map((segment) => splitWords(segment).slice(-MAX_SEGMENT_WORDS))
@@ -109,6 +130,10 @@ export const listPhrases = (address) => {
     }));
   });
 };
+
+/** Returns the country whose kind of postcode `address` has, or undefined. */
+export const findPostcodeCountry = (address) =>
+  Object.keys(POSTCODE_FORMATS).find((country) => POSTCODE_FORMATS[country].test(address));
 
 export const arePhrasesOverlapping = (first, second) =>
   first.start < second.end && second.start < first.end;

@@ -4,7 +4,7 @@
  */
 import { getDistanceKm } from '@chalklane/common/geo';
 import { listMatches } from './addressMatches.js';
-import { arePhrasesOverlapping, listPhrases } from './addressPhrases.js';
+import { arePhrasesOverlapping, findPostcodeCountry, listPhrases } from './addressPhrases.js';
 import { getBiasScore } from './bias.js';
 import { getTownRadiusKm } from './geometry.js';
 import { getCountryName } from './labels.js';
@@ -20,6 +20,8 @@ const MIN_AREA_RADIUS_KM = 15;
 const MAX_AREA_DEGREES = 0.6;
 const AGREEMENT_KM = 3;
 const MIN_SPECIFIC_SCORE = 0.15;
+
+const MAX_SMALL_TOWN_PROMINENCE = Math.log10(100_000);
 
 const DISTRICT_RADIUS_KM = 70;
 const MIN_DISTRICT_WEIGHT = 0.75;
@@ -58,6 +60,21 @@ const sortByScore = (values, getScore) =>
     .sort((first, second) => second.score - first.score)
     .map(({ value }) => value);
 
+/** A name that the address repeats is evidence once, with its highest weight. */
+const dropRepeats = (phrases) => [
+  ...new Map(
+    sortByScore(phrases, ({ weight }) => -weight).map((phrase) => [phrase.key, phrase]),
+  ).values(),
+];
+
+// Bounded by the data's few thousand names of cities, districts, states and countries.
+const keysByAreaName = new Map();
+
+const getAreaKey = (name) => {
+  if (!keysByAreaName.has(name)) keysByAreaName.set(name, toPlaceKey(name));
+  return keysByAreaName.get(name);
+};
+
 /** Scores the town or district, state and country of a match that later phrases name. */
 const getContextEvidence = ({ place, phrase }, phrases) => {
   const laterPhrases = phrases.filter(({ start }) => start >= phrase.end);
@@ -69,7 +86,7 @@ const getContextEvidence = ({ place, phrase }, phrases) => {
   };
   return sumValues(
     Object.entries(CONTEXT_EVIDENCE).map(([level, evidence]) => {
-      const keys = names[level].filter(Boolean).map(toPlaceKey);
+      const keys = names[level].filter(Boolean).map(getAreaKey);
       return laterPhrases.some(({ key }) => keys.includes(key)) ? evidence : 0;
     }),
   );
@@ -115,6 +132,13 @@ const getSpecificScore = (match, specificMatches, town) => {
   return match.weight + support + 0.05 * (match.place.prominence - 4) - 0.9 * remoteness ** 2;
 };
 
+/** A small town's ZIP code also covers its countryside, while most of its addresses are in the town. */
+const shiftZipCode = (place, town) => {
+  const isZipCodeOfTown = place.country === 'US' && place.postcode && place.name === town.name;
+  if (!isZipCodeOfTown || town.prominence > MAX_SMALL_TOWN_PROMINENCE) return place;
+  return { ...place, lat: (place.lat + town.lat) / 2, lng: (place.lng + town.lng) / 2 };
+};
+
 /** Returns the best locality, postcode or suburb of an area, or else its town. */
 const choosePlace = ({ anchor, members, town }) => {
   const townPhrases = members
@@ -126,7 +150,8 @@ const choosePlace = ({ anchor, members, town }) => {
   );
   const getScore = (match) => getSpecificScore(match, specificMatches, town);
   const [best] = sortByScore(specificMatches, getScore);
-  return (best && getScore(best) >= MIN_SPECIFIC_SCORE ? best : (town ?? anchor)).place;
+  if (!best || getScore(best) < MIN_SPECIFIC_SCORE) return (town ?? anchor).place;
+  return town ? shiftZipCode(best.place, town.place) : best.place;
 };
 
 /**
@@ -136,9 +161,18 @@ const choosePlace = ({ anchor, members, town }) => {
  */
 export const rankAddressPlaces = async (db, address, { bias, limit, ...matchOptions }) => {
   const phrases = listPhrases(address);
-  const matches = sortByScore(await listMatches(db, phrases, matchOptions), getEvidence);
+  const postcodeCountry = findPostcodeCountry(address);
+  const matches = sortByScore(
+    await listMatches(db, dropRepeats(phrases), matchOptions),
+    getEvidence,
+  );
   const anchors = sortByScore(
-    matches.map((match) => ({ ...match, contextEvidence: getContextEvidence(match, phrases) })),
+    matches.map((match) => ({
+      ...match,
+      contextEvidence:
+        getContextEvidence(match, phrases) +
+        (match.place.country === postcodeCountry ? CONTEXT_EVIDENCE.country : 0),
+    })),
     (match) => getEvidence(match) + match.contextEvidence + getBiasScore(match.place, bias),
   ).slice(0, MAX_AREAS);
 
