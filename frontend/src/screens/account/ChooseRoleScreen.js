@@ -66,7 +66,7 @@ export const ChooseRoleScreen = ({ navigation, route }) => {
       <ScrollBody>
         <Column gap="xs">
           <Text variant="title">What brings you here?</Text>
-          <Text color="muted">Both are free. An account keeps the one that you choose.</Text>
+          <Text color="muted">Both are free. You can’t switch later.</Text>
         </Column>
         {Object.entries(ROLES).map(([role, tile]) => (
           <RoleTile

@@ -69,7 +69,7 @@ export const SettingsScreen = ({ navigation }) => {
             icon="folder-open-outline"
             tone="tuition"
             title="Your data"
-            subtitle="Download my data, or delete account"
+            subtitle="Download it, or delete your account"
             onPress={() => navigation.navigate('YourData')}
           />
         </RowGroup>

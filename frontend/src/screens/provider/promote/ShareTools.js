@@ -34,7 +34,7 @@ export const ShareTools = ({ listing, publicUrl }) => {
               {listing.name}
             </Text>
             <Text variant="small" color="chalk">
-              Parents scan this to see your fees and timings. Tap to enlarge.
+              Tap to show this QR code to a parent
             </Text>
           </Column>
           <LinkCode url={publicUrl} size={88} />
