@@ -106,6 +106,10 @@ test('the poster gives a private address as its locality', async () => {
   assert.doesNotMatch(text, PRIVATE_TEXT);
 });
 
+test('no text on an ordinary poster is cut short', async () => {
+  assert.doesNotMatch(await getPosterText(), /…/);
+});
+
 test('a name of 80 characters fits the poster whole', async () => {
   const name = 'Sri Venkateshwara International Academy for Mathematics, Science and Olympiads 2';
   assert.ok((await getPosterText({ name })).includes(name));

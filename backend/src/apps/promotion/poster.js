@@ -142,7 +142,7 @@ const drawQrCode = (pdf, url) => {
   drawText(pdf, 'Use your phone’s camera', {
     ...captionStyle,
     y: hintY,
-    size: 12,
+    size: 11,
     color: colors.muted,
   });
 };
