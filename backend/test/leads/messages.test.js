@@ -91,6 +91,14 @@ test('a long thread pages in both directions', async () => {
   assert.deepEqual(await listAllTexts('desc'), expectedTexts.toReversed());
 });
 
+test('a cursor that PostgreSQL could not parse is refused as bad input', async () => {
+  const { learner, lead } = await createThread(backend);
+  const timestamp = `2027-01-01T00:00:00.${'1'.repeat(200)}Z`;
+  const cursor = Buffer.from(JSON.stringify(timestamp)).toString('base64url');
+  const { status } = await learner.request('GET', `/leads/${lead.id}/messages?cursor=${cursor}`);
+  assert.equal(status, 400);
+});
+
 test('the 31st message of a minute is refused until the next minute', async () => {
   const { learner, lead } = await createThread(backend);
   await Promise.all(Array.from({ length: 29 }, () => sendMessage(learner, lead, 'Hello')));

@@ -41,9 +41,11 @@ export const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose 
 
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a valid time');
 
-// PostgreSQL refuses the year 0000 and offsets of 16 hours or more, which ISO 8601 allows.
+// PostgreSQL refuses the year 0000, very long fractions and offsets of 16 hours or more, all of which
+// ISO 8601 allows.
 export const timestampSchema = z.iso
   .datetime({ offset: true })
+  .max(40)
   .regex(/^(?!0000).*(Z|[+-](0\d|1[0-5]):\d\d)$/);
 
 export const dayOfWeekSchema = z.int().min(0).max(6);
