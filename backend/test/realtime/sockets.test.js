@@ -13,7 +13,6 @@ import { createLearner, createUserClient } from '../../../test/factories/users.j
 import { createApiClient } from '../../../test/support/apiClient.js';
 import { startApiProcess } from '../../../test/support/apiProcess.js';
 import { createSocket, openSocket } from '../../../test/support/socket.js';
-import { revokeAllSessions } from '../../src/apps/accounts/service.js';
 import { publishEvent } from '../../src/platform/events.js';
 import { setUpBackend } from '../setUpBackend.js';
 
@@ -85,10 +84,10 @@ test('signing out closes the socket of that session only', async () => {
   assert.ok(await tabletConnection.waitForEvent('test:sentinel'));
 });
 
-test('revoking all sessions closes the user’s socket', async () => {
+test('deleting the account closes its socket', async () => {
   const learner = await createLearner(backend);
   const connection = await openSocket(backend.url, learner);
-  await revokeAllSessions(backend.context, learner.user.id);
+  await learner.delete('/me');
   assert.equal(await connection.closeCode, 4401);
 });
 
