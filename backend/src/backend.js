@@ -8,7 +8,7 @@ import { startWorker } from './platform/jobs.js';
  */
 export const startBackend = async (context, server) => {
   await server.listen({ host: context.settings.host, port: context.settings.port });
-  const worker = await startWorker(context, await loadJobs());
+  const worker = startWorker(context, await loadJobs());
   return async () => {
     await server.close();
     await worker.stop();

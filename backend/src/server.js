@@ -16,6 +16,7 @@ import { NotFoundError } from './platform/errors.js';
 import { handleError } from './platform/http/errorHandler.js';
 import { guardInput } from './platform/http/inputGuard.js';
 import { registerRoute } from './platform/http/routes.js';
+import { closeConnectionsOnShutdown } from './platform/http/shutdown.js';
 
 const MAX_JSON_BYTES = 256 * 1024;
 
@@ -54,6 +55,7 @@ export const buildServer = async (context, { plugins = [] } = {}) => {
     setSecurityHeaders(request.raw, reply.raw, done),
   );
   server.addHook('preValidation', guardInput);
+  closeConnectionsOnShutdown(server);
 
   await server.register(formbody);
   await server.register(multipart, { limits: { files: 1, fields: 10 } });

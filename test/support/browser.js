@@ -29,3 +29,30 @@ export const getLaunchOptions = () => ({
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
   ],
 });
+
+/** The browser storage of a device on which `client` has signed in. */
+const buildStorageState = (client) => ({
+  cookies: [],
+  origins: [
+    {
+      origin: process.env.APP_URL,
+      localStorage: [
+        { name: 'sessionToken', value: client.token },
+        { name: 'session:user', value: JSON.stringify(client.user) },
+      ],
+    },
+  ],
+});
+
+/** Creates a browser context that stands for one phone, signed in as `client` if one is given. */
+export const createDeviceContext = async (browser, { client, apiUrl, ...contextOptions }) => {
+  const context = await browser.newContext({
+    baseURL: process.env.APP_URL,
+    storageState: client && buildStorageState(client),
+    ...contextOptions,
+  });
+  await context.addInitScript((url) => {
+    globalThis.CHALKLANE_API_URL = url;
+  }, apiUrl);
+  return context;
+};

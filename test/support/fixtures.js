@@ -1,19 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startTestBackend } from './backend.js';
-
-/** The browser storage of a device on which `client` has signed in. */
-const buildStorageState = (client) => ({
-  cookies: [],
-  origins: [
-    {
-      origin: process.env.APP_URL,
-      localStorage: [
-        { name: 'sessionToken', value: client.token },
-        { name: 'session:user', value: JSON.stringify(client.user) },
-      ],
-    },
-  ],
-});
+import { createDeviceContext } from './browser.js';
 
 export const test = baseTest.extend({
   /** The tests of one worker share a backend, so each test creates its own accounts and records. */
@@ -42,15 +29,8 @@ export const test = baseTest.extend({
         deviceTime,
         ...contextOptions
       } = {}) => {
-        const context = await browser.newContext({
-          baseURL: process.env.APP_URL,
-          storageState: client && buildStorageState(client),
-          ...contextOptions,
-        });
+        const context = await createDeviceContext(browser, { client, apiUrl, ...contextOptions });
         contexts.push(context);
-        await context.addInitScript((url) => {
-          globalThis.CHALKLANE_API_URL = url;
-        }, apiUrl);
         if (deviceTime) await context.clock.setSystemTime(deviceTime);
         const page = await context.newPage();
         page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));

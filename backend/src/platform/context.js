@@ -30,17 +30,20 @@ const serializers = {
 };
 
 /** Creates the Context for `settings`. An entry point passes its own services in `overrides`. */
-export const createContext = (settings, overrides = {}) => ({
-  settings,
-  db: createDatabase(settings),
-  preparedReader: createPreparedReader(settings),
-  clock: systemClock,
-  mailer: createSmtpMailer(settings),
-  files: createDiskFileStore(settings.uploadsDirectory),
-  pushGateway: null,
-  logger: pino({ level: settings.logLevel, serializers }),
-  ...overrides,
-});
+export const createContext = (settings, overrides = {}) => {
+  const logger = pino({ level: settings.logLevel, serializers });
+  return {
+    settings,
+    db: createDatabase(settings, logger),
+    preparedReader: createPreparedReader(settings),
+    clock: systemClock,
+    mailer: createSmtpMailer(settings),
+    files: createDiskFileStore(settings.uploadsDirectory),
+    pushGateway: null,
+    logger,
+    ...overrides,
+  };
+};
 
 /** Closes the database connections of `context`. */
 export const closeContext = (context) =>

@@ -45,11 +45,12 @@ export const getConnectionOptions = ({ databaseUrl }) => ({
 });
 
 /** Creates a knex instance that maps camelCase identifiers to snake_case columns and back. */
-export const createDatabase = ({ databaseUrl, databasePoolSize = 10 }) =>
+export const createDatabase = ({ databaseUrl, databasePoolSize }, logger) =>
   knex({
     client: 'pg',
     connection: getConnectionOptions({ databaseUrl }),
     pool: { min: 0, max: databasePoolSize },
+    log: { warn: (message) => logger.warn(message), error: (message) => logger.error(message) },
     acquireConnectionTimeout: 10_000,
     // Keeps bound values, which are users' data, out of error messages and logs.
     compileSqlOnError: false,

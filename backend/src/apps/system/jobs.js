@@ -1,4 +1,5 @@
 import { deleteExpiredIdempotencyKeys } from '../../platform/http/idempotency.js';
+import { releaseAbandonedJobs } from '../../platform/jobs.js';
 import { deleteExpiredRateLimits } from '../../platform/rateLimits.js';
 
 export const jobs = [
@@ -8,4 +9,5 @@ export const jobs = [
     run: deleteExpiredIdempotencyKeys,
   },
   { name: 'deleteExpiredRateLimits', schedule: '20 * * * *', run: deleteExpiredRateLimits },
+  { name: 'releaseAbandonedJobs', schedule: '*/5 * * * *', run: releaseAbandonedJobs },
 ];
