@@ -43,7 +43,7 @@ export const Header = ({ title, subtitle, titleControl, leading, actions, isTabR
 };
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, padding: spacing.xs },
+  header: { minHeight: 60, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   leading: { marginRight: spacing.sm },
   withoutBackButton: { paddingLeft: spacing.lg },
 });
