@@ -8,7 +8,12 @@ import { startWorker } from './platform/jobs.js';
  */
 export const startBackend = async (context, server) => {
   await server.listen({ host: context.settings.host, port: context.settings.port });
-  const worker = startWorker(context, await loadJobs());
+  // graphile-worker leaves a failure to record a job's result unhandled, so a database outage would
+  // end the process. `releaseAbandonedJobs` has that job run again.
+  process.on('unhandledRejection', (error) =>
+    context.logger.error({ err: error }, 'unhandled rejection'),
+  );
+  const worker = await startWorker(context, await loadJobs());
   return async () => {
     await server.close();
     await worker.stop();

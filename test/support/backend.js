@@ -41,7 +41,7 @@ export const startTestBackend = async ({ variables, services, hasWorker = false 
   const server = await buildDevServer(context, mailServer);
   await server.listen({ host: '127.0.0.1', port });
   const jobs = await loadJobs();
-  const worker = hasWorker ? startWorker(context, jobs) : null;
+  const worker = hasWorker ? await startWorker(context, jobs) : null;
 
   return {
     url,

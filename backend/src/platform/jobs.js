@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run, runMigrations, runOnce } from 'graphile-worker';
 
 /**
@@ -11,7 +9,6 @@ import { Logger, parseCronItems, run, runMigrations, runOnce } from 'graphile-wo
  */
 
 const MAX_ATTEMPTS = 12;
-const RESTART_DELAY_MS = 1000;
 
 const createQueueOptions = ({ settings, logger }) => ({
   connectionString: settings.databaseUrl,
@@ -46,48 +43,17 @@ export const enqueueJob = ({ db }, name, payload, { delayMs = 0, key = null } = 
     { name, payload: JSON.stringify(payload), delayMs, key, maxAttempts: MAX_ATTEMPTS },
   );
 
-const startRunner = (context, jobs) => {
+/** Runs queued and scheduled `jobs` until `stop()` is called on the returned runner. */
+export const startWorker = (context, jobs) => {
   const cronItems = jobs
     .filter((job) => job.schedule)
     .map((job) => ({ task: job.name, match: job.schedule, options: { jobKey: job.name } }));
   return run({
     ...createQueueOptions(context),
     concurrency: 3,
-    // Without batching, a failure to record a result is an unhandled rejection that ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(context, jobs),
     parsedCronItems: parseCronItems(cronItems),
   });
-};
-
-/**
- * Runs queued and scheduled `jobs` until `stop()` is called on the result. graphile-worker stops for
- * good when it cannot record a result or a schedule, as in a database outage, so it is restarted.
- */
-export const startWorker = (context, jobs) => {
-  const controller = new AbortController();
-  const stopRequested = once(controller.signal, 'abort');
-
-  const runUntilStopped = async () => {
-    while (!controller.signal.aborted) {
-      try {
-        const runner = await startRunner(context, jobs);
-        await Promise.race([runner.promise, stopRequested]);
-        if (controller.signal.aborted) await runner.stop();
-      } catch (error) {
-        context.logger.error({ err: error }, 'job worker failed');
-        await sleep(RESTART_DELAY_MS);
-      }
-    }
-  };
-
-  const stopped = runUntilStopped();
-  return {
-    stop() {
-      controller.abort();
-      return stopped;
-    },
-  };
 };
 
 /** Releases the jobs of a killed process, which graphile-worker would keep locked for four hours. */

@@ -16,6 +16,7 @@ import { createApiClient } from '../../../test/support/apiClient.js';
 import { startApiProcess } from '../../../test/support/apiProcess.js';
 import { startTestBackend } from '../../../test/support/backend.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
+import { enqueueJob } from '../../src/platform/jobs.js';
 
 const runCommand = promisify(execFile);
 
@@ -64,6 +65,20 @@ test('behind a proxy, the IP limit counts the address that the proxy appended', 
   await backend.db('rateLimits').update({ useCount: 300 });
   assert.equal(await requestFrom('203.0.113.9, 203.0.113.1'), 429);
   assert.equal(await requestFrom('203.0.113.2'), 204);
+});
+
+test('a process keeps running jobs after it failed to record a result', async () => {
+  // The foreign key stops the worker from deleting the finished job.
+  await backend.db.raw(`
+    create table job_references (id bigint references graphile_worker._private_jobs);
+    insert into job_references select id from graphile_worker.add_job('deleteIdleSessions')`);
+  const findJob = (taskIdentifier) =>
+    backend.db('graphile_worker.jobs').where({ taskIdentifier }).first();
+  await waitUntil(async () => (await findJob('deleteIdleSessions')).lockedAt);
+
+  await enqueueJob(backend.context, 'deleteExpiredRateLimits', {}, { delayMs: 500 });
+  await waitUntil(async () => !(await findJob('deleteExpiredRateLimits')));
+  assert.equal((await guest.request('GET', '/health')).status, 204);
 });
 
 test('shutdown finishes a request that is in flight', async () => {
