@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
@@ -27,11 +26,8 @@ const NextPageStatus = ({ query }) => {
  * It shows `items`, or else `query.data.items`. `empty` is an EmptyState's props.
  */
 export const List = ({ query, items, header, empty, hasFab, ...props }) => {
-  const navigation = useNavigation();
   const isReady = !query || hasUsableData(query);
   const loadNextPage = () => {
-    // The rows of a hidden screen measure zero, so its list would always be at its end.
-    if (!navigation.isFocused()) return;
     if (query?.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   };
   return (
