@@ -133,6 +133,16 @@ test('a first student without a phone is not read as a title or a header', async
   );
 });
 
+test('a row that is guessed to be the header is reported', async () => {
+  const [{ studentName, outcome }] = await parseRows('Kabir, will ask\nDiya, 9845012345');
+  assert.deepEqual([studentName, outcome], ['Kabir', 'skipped']);
+});
+
+test('a column of phones under another heading is read, with its mistyped numbers', async () => {
+  const rows = await parseRows('Name,Parent contact\nDiya,9845012345\nZoya,98450');
+  assert.deepEqual([rows[0].studentPhone, rows[1].outcome], ['+919845012345', 'invalid']);
+});
+
 test('an admission number is not read as a phone', async () => {
   assert.equal((await parseRows('Name,Admission no\nDiya,9845012345'))[0].studentPhone, null);
 });
@@ -186,6 +196,7 @@ for (const [description, content, statusCode, message] of [
   ['only empty rows', '\n,,\n', 400, /empty/],
   ['only a header', HEADER, 400, /no students/],
   ['two possible name columns', 'Nom,Ville,Portable\nDiya,Pune,9845012345', 400, /heading “Name”/],
+  ['a million empty lines', '\n'.repeat(1_000_000), 413, /too many lines/],
   ['2,001 rows', buildNameList(2001), 413, /up to 2,000 rows/],
   ['a truncated workbook', (await buildEditedWorkbook('')).subarray(0, 600), 400, /damaged/],
   ['a workbook that unpacks to 20 MB', oversizedWorkbook, 413, /too large/],

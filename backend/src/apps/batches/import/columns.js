@@ -1,6 +1,6 @@
 /** Finds a sheet's header, and the columns that hold the name, the phone and the joining date. */
 import { ValidationError } from '../../../platform/errors.js';
-import { isBlank, isPlainText } from './cells.js';
+import { isBlank, isPhoneLike, isPlainText } from './cells.js';
 import { isWrittenDate } from './dates.js';
 import { parsePhoneCell } from './phones.js';
 
@@ -50,8 +50,7 @@ export const findKnownHeader = (rows) => {
 };
 
 /** Lists the indexes of the columns in which most filled cells pass `isMatch`. */
-const listColumnsByContent = (rows, isMatch) => {
-  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
+const listColumnsByContent = (sample, isMatch) => {
   const columnCount = Math.max(0, ...sample.map(({ cells }) => cells.length));
   return [...Array(columnCount).keys()].filter((index) => {
     const texts = sample.map(({ cells }) => cells[index]).filter((text) => !isBlank(text));
@@ -72,8 +71,8 @@ const findHeaderAbovePhones = (rows, isPhone) => {
     );
 };
 
-const inferNameColumn = (header, bodyRows) => {
-  const indexes = listColumnsByContent(bodyRows, isPlainText);
+const inferNameColumn = (header, sample) => {
+  const indexes = listColumnsByContent(sample, isPlainText);
   if (indexes.length === 1) return indexes;
   throw new ValidationError({
     file: `It isn’t clear which column holds the students’ names. In line ${header.line}, give that column the heading “Name”.`,
@@ -81,23 +80,24 @@ const inferNameColumn = (header, bodyRows) => {
 };
 
 /**
- * @returns {{header: SheetRow, name: number[], phone: number[], date: number[]} | null} the column
- *   indexes of each field, or null if the sheet has no header
+ * @returns {object | null} the `header` row, whether it `isGuessed`, and the column indexes of `name`,
+ *   `phone` and `date`; null if the sheet has no header
  */
 export const findColumns = (rows, country) => {
   const isPhone = (text) => !isWrittenDate(text) && parsePhoneCell(text, country) !== null;
   const header = findKnownHeader(rows) ?? findHeaderAbovePhones(rows, isPhone);
   if (!header) return null;
 
-  const bodyRows = rows.filter(({ line }) => line > header.line);
+  const sample = rows.filter(({ line }) => line > header.line).slice(0, SAMPLE_ROW_COUNT);
   const inferPhoneColumns = () =>
-    listColumnsByContent(bodyRows, isPhone).filter(
-      (index) => !IDENTIFIER_HEADING.test(getHeadingKey(header.cells[index])),
-    );
+    listColumnsByContent(sample, isPhoneLike)
+      .filter((index) => sample.some(({ cells }) => isPhone(cells[index] ?? '')))
+      .filter((index) => !IDENTIFIER_HEADING.test(getHeadingKey(header.cells[index])));
   const { name, phone, date } = matchHeadings(header.cells);
   return {
     header,
-    name: name.length > 0 ? name : inferNameColumn(header, bodyRows),
+    isGuessed: name.length === 0,
+    name: name.length > 0 ? name : inferNameColumn(header, sample),
     phone: phone.length > 0 ? phone : inferPhoneColumns(),
     date,
   };

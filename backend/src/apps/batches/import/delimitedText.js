@@ -1,10 +1,12 @@
 /** Reads CSV, other delimited text and pasted lines into rows of cells. */
 import Papa from 'papaparse';
-import { ValidationError } from '../../../platform/errors.js';
+import { PayloadTooLargeError, ValidationError } from '../../../platform/errors.js';
 
 // In order of preference: a comma inside a cell is far more common than a tab.
 const DELIMITERS = ['\t', ';', '|', ','];
-const SAMPLE_ROW_COUNT = 200;
+const SAMPLE_LENGTH = 20_000;
+// Spreadsheets save thousands of empty rows below a list, so this is far above the import's limit.
+const MAX_LINES = 100_000;
 
 const createEncodingError = () =>
   new ValidationError({
@@ -24,7 +26,7 @@ const decodeText = (bytes) => {
 /** Papa Parse's own guess needs rows of equal length, which a title or a missing phone breaks. */
 const chooseDelimiter = (text) => {
   const splitRowCounts = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse(text, { delimiter, preview: SAMPLE_ROW_COUNT });
+    const { data } = Papa.parse(text.slice(0, SAMPLE_LENGTH), { delimiter });
     return data.filter((cells) => cells.filter(Boolean).length > 1).length;
   });
   const highestCount = Math.max(...splitRowCounts);
@@ -36,6 +38,11 @@ export const parseDelimitedText = (bytes) => {
   const text = decodeText(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(/^sep=.(?=\n)/, '');
+  if (text.split('\n', MAX_LINES + 1).length > MAX_LINES) {
+    throw new PayloadTooLargeError(
+      'This file has too many lines, counting the empty ones. Copy the students into a new one.',
+    );
+  }
   const { data, errors } = Papa.parse(text, { delimiter: chooseDelimiter(text) });
   if (errors.length > 0) {
     throw new ValidationError({

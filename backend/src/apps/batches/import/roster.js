@@ -61,9 +61,7 @@ const buildRow = (fields, readings, { country, dateOrder }) => {
   const joinedAt = resolveDate(readings, dateOrder);
   const row = { line, studentName: nameText, studentPhone, joinedAt: null };
 
-  if (fields.isAboveHeader) {
-    return { ...row, outcome: 'skipped', message: 'This line is above the column headings' };
-  }
+  if (fields.skipReason) return { ...row, outcome: 'skipped', message: fields.skipReason };
   if (!studentPhone && TITLE_WORDS.test(nameText)) {
     return { ...row, outcome: 'skipped', message: 'This looks like a title or a total' };
   }

@@ -4,6 +4,7 @@ import readWorkbook from 'read-excel-file/universal';
 import { ApiError, PayloadTooLargeError, ValidationError } from '../../../platform/errors.js';
 
 const MAX_UNPACKED_BYTES = 10 * 1024 * 1024;
+const MAX_FILE_COUNT = 1000;
 const MAX_CELL_COUNT = 1_000_000;
 // Deflate expands about a thousandfold at most, so one chunk unpacks to about 4 MB.
 const CHUNK_BYTES = 4096;
@@ -22,7 +23,9 @@ const createTooLargeError = () =>
 const unpackXmlFiles = (bytes) => {
   const chunksByPath = new Map();
   let unpackedBytes = 0;
+  let fileCount = 0;
   const unzip = new Unzip((file) => {
+    fileCount += 1;
     if (!/\.(xml|rels)$/.test(file.name)) return;
     chunksByPath.set(file.name, []);
     file.ondata = (error, chunk) => {
@@ -35,7 +38,8 @@ const unpackXmlFiles = (bytes) => {
   unzip.register(UnzipInflate);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     unzip.push(bytes.subarray(offset, offset + CHUNK_BYTES), offset + CHUNK_BYTES >= bytes.length);
-    if (unpackedBytes > MAX_UNPACKED_BYTES) throw createTooLargeError();
+    if (unpackedBytes > MAX_UNPACKED_BYTES || fileCount > MAX_FILE_COUNT)
+      throw createTooLargeError();
   }
   return [...chunksByPath].map(([path, chunks]) => [path, Buffer.concat(chunks).toString()]);
 };
