@@ -38,7 +38,9 @@ const BatchOption = ({ batch, isSelected, onPress }) => {
 export const BatchChoiceField = ({ form, label = 'Batch', batches }) => {
   const { field, fieldState } = useController({ control: form.control, name: 'batchId' });
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Column gap="xs">
+      {/* The error goes above the list, whose end may be off screen. */}
+      <Field label={label} error={fieldState.error?.message} />
       <Column role="radiogroup" aria-label={label} gap="sm">
         {batches.map((batch) => (
           <BatchOption
@@ -52,7 +54,7 @@ export const BatchChoiceField = ({ form, label = 'Batch', batches }) => {
           />
         ))}
       </Column>
-    </Field>
+    </Column>
   );
 };
 

@@ -25,13 +25,7 @@ export const MyUpdatesSection = () => {
   const openFeed = () => navigation.navigate('Updates');
 
   const renderUpdate = (update) => (
-    <UpdateCard
-      key={update.id}
-      update={update}
-      source={update.batchName ?? update.listingName}
-      isNew={!update.readAt}
-      onPress={openFeed}
-    />
+    <UpdateCard key={update.id} update={update} isNew={!update.readAt} onPress={openFeed} />
   );
 
   return (

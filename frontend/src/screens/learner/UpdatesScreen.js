@@ -1,4 +1,3 @@
-import { joinCaption } from '@chalklane/common/text';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { Screen } from '../../components/layout';
@@ -9,13 +8,11 @@ import { useIsAppActive } from '../../hooks/useIsAppActive';
 
 /** The list renders only the rows at the viewport, so a rendered update counts as read. */
 const ReceivedUpdate = ({ update, isNew, isVisible, onRead }) => {
-  const { id, readAt, listingName, batchName } = update;
+  const { id, readAt } = update;
   useEffect(() => {
     if (isVisible && !readAt) onRead(id);
   }, [id, readAt, isVisible, onRead]);
-  return (
-    <UpdateCard update={update} source={joinCaption([listingName, batchName])} isNew={isNew} />
-  );
+  return <UpdateCard update={update} isNew={isNew} />;
 };
 
 export const UpdatesScreen = () => {

@@ -1,4 +1,4 @@
-import { formatCount, joinCaption } from '@chalklane/common/text';
+import { formatCount } from '@chalklane/common/text';
 import { List } from '../../../components/lists/List';
 import { Button, Column, ProgressBar, Text } from '../../../components/ui';
 import { UpdateCard } from '../../../components/updates/UpdateCard';
@@ -17,7 +17,8 @@ const SentUpdate = ({ update }) => {
   return (
     <UpdateCard
       update={update}
-      source={joinCaption([batchName ?? 'All batches', formatCount(recipientCount, 'student')])}
+      source={`To ${batchName ?? 'all students'}`}
+      detail={formatCount(recipientCount, 'student')}
     >
       {accountCount > 0 && (
         <Column gap="sm">

@@ -26,16 +26,13 @@ export const SourceStep = ({ batch, text, onChangeText, onSelectSource }) => {
           <ListRow
             icon="document-text-outline"
             title="Choose a file"
-            subtitle={`Excel (.xlsx) or CSV, up to ${formatCount(MAX_IMPORT_ROWS, 'row')}`}
+            subtitle={`Excel or CSV, up to ${formatCount(MAX_IMPORT_ROWS, 'row')}`}
             disabled={pickFile.isPending}
             onPress={chooseFile}
           />
         </RowGroup>
         {pickFile.isError && <Notice tone="danger" message={pickFile.error.message} />}
-        <Field
-          label={PASTE_LABEL}
-          hint="One student on each line. The phone and the joining date are optional."
-        >
+        <Field label={PASTE_LABEL} hint="One student a line. Phone and joining date are optional.">
           <Input
             label={PASTE_LABEL}
             placeholder={EXAMPLE_LINES}

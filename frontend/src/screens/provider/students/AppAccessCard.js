@@ -1,20 +1,24 @@
 import { formatDate } from '@chalklane/common/dates';
-import { Button, Card, Column, IconButton, IconCircle, Row, Text } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, IconCircle, Row, Text } from '../../../components/ui';
 import { useConfirm } from '../../../context/DialogContext';
 import { useToast } from '../../../context/ToastContext';
 import { useCreateInvite, useUnlinkStudent } from '../../../hooks/students';
+import { spacing } from '../../../styles/theme';
 import { InviteSheet } from './InviteSheet';
 
-const AccessSummary = ({ icon, tone, title, message, children }) => (
+const AccessSummary = ({ icon, tone, title, message, action }) => (
   <Row gap="md">
     <IconCircle name={icon} tone={tone} />
     <Column fill>
-      <Text variant="bodyStrong">{title}</Text>
+      <Row justify="space-between">
+        <Text variant="bodyStrong">{title}</Text>
+        {action && <Button variant="text" size="small" style={styles.action} {...action} />}
+      </Row>
       <Text variant="small" color="muted">
         {message}
       </Text>
     </Column>
-    {children}
   </Row>
 );
 
@@ -41,14 +45,12 @@ const LinkedAccount = ({ student }) => {
       tone="success"
       title="On the app"
       message={`${accountName} sees attendance, fees and updates`}
-    >
-      <IconButton
-        icon="unlink-outline"
-        color="muted"
-        label="Disconnect account"
-        onPress={disconnectAccount}
-      />
-    </AccessSummary>
+      action={{
+        title: 'Disconnect',
+        'aria-label': 'Disconnect account',
+        onPress: disconnectAccount,
+      }}
+    />
   );
 };
 
@@ -93,3 +95,5 @@ export const AppAccessCard = ({ student }) => (
     {student.learnerId ? <LinkedAccount student={student} /> : <Invitation student={student} />}
   </Card>
 );
+
+const styles = StyleSheet.create({ action: { margin: -spacing.md } });
