@@ -19,12 +19,12 @@ const DEPENDENT_KEYS = [
   ['dashboard'],
 ];
 
-export const getBatchesOptions = () => ({
+const getBatchesOptions = () => ({
   queryKey: batchKeys.list,
   queryFn: batchesApi.listBatches,
 });
 
-export const getRosterOptions = (batchId) => ({
+const getRosterOptions = (batchId) => ({
   queryKey: batchKeys.roster(batchId),
   queryFn: () => batchesApi.listRoster(batchId),
 });
