@@ -1,5 +1,6 @@
 /** The dev entry point of the backend: the production server, with stand-ins handed in. */
-import { fileURLToPath } from 'node:url';
+import os from 'node:os';
+import path from 'node:path';
 import { startBackend, waitForShutdownSignal } from '@chalklane/backend/backend';
 import { createContext } from '@chalklane/backend/platform/context';
 import { setUpDevDatabase } from './database.js';
@@ -18,7 +19,8 @@ const {
   APP_LINK_PREFIX,
 } = process.env;
 const DATABASE_URL = process.env.DATABASE_URL || getDatabaseUrl('chalklane_dev');
-const UPLOADS_DIRECTORY = fileURLToPath(new URL('../../.data/uploads', import.meta.url));
+// The database outlives a checkout, so the files that it refers to are kept outside of one too.
+const UPLOADS_DIRECTORY = path.join(os.homedir(), '.chalklane-dev', 'uploads');
 
 const runDevBackend = async () => {
   await createDatabaseIfMissing(DATABASE_URL);
