@@ -1,6 +1,7 @@
+import { createThread } from '../factories/leads.js';
 import { createProvider } from '../factories/users.js';
 import { expect, test } from '../support/fixtures.js';
-import { getButton, getText } from '../support/screen.js';
+import { getButton, getField, getText, openTab } from '../support/screen.js';
 import { submitEmailCode } from '../support/signIn.js';
 
 test('a link that needs an account opens after sign-in', async ({ backend, openApp }) => {
@@ -39,4 +40,28 @@ test('the offline bar follows the connection', async ({ backend, openApp }) => {
   await expect(getText(page, /^Offline$/)).toBeVisible();
   await page.context().setOffline(false);
   await expect(getText(page, /^Offline$/)).toBeHidden();
+});
+
+test('signing out warns about an unsent message', async ({ backend, openApp }) => {
+  const { learner, lead } = await createThread(backend);
+  const page = await openApp({ as: learner, path: `/leads/${lead.id}` });
+  await getField(page, 'Message').fill('See you on Monday');
+  await page.context().setOffline(true);
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Settings');
+  await getButton(page, 'Sign out').click();
+  await expect(getText(page, 'Sign out and lose 1 unsent change?')).toBeVisible();
+});
+
+test('a slow API shows a spinner, then a Retry that loads the screen', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp({ as: await createProvider(backend), path: '/more' });
+  await page.route(`${backend.url}/notifications*`, () => {}, { times: 1 });
+  await getButton(page, /^Notifications/).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await getButton(page, 'Retry').click();
+  await expect(getButton(page, 'Retry').or(page.getByRole('progressbar'))).toBeHidden();
 });

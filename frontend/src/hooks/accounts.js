@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import * as accountsApi from '../api/accounts';
 import { useAuth } from '../context/AuthContext';
 import { useConfirm } from '../context/DialogContext';
+import { useMessageQueue } from '../context/MessageQueueContext';
 import { useOutbox } from '../context/OutboxContext';
 import { clearAccountValues } from '../offline/storedSession';
 import { requestSocialGrant } from '../services/socialAuthorization';
@@ -47,20 +48,21 @@ export const useClearDevice = () => {
 export const useSignOut = () => {
   const clearDevice = useClearDevice();
   const outbox = useOutbox();
+  const messageQueue = useMessageQueue();
   const confirmAction = useConfirm();
 
   const confirmDiscard = (unsentCount) =>
     confirmAction({
       title: `Sign out and lose ${formatCount(unsentCount, 'unsent change')}?`,
       message:
-        'Some attendance or fee changes are only on this phone. Connect to the internet first to keep them.',
+        'Some of what you saved or wrote is only on this phone. Connect to the internet first to keep it.',
       confirmLabel: 'Sign out anyway',
       isDestructive: true,
     });
 
   return useMutation({
     mutationFn: async () => {
-      const unsentCount = outbox.getEntries().length;
+      const unsentCount = outbox.getEntries().length + messageQueue.getEntries().length;
       if (unsentCount > 0 && !(await confirmDiscard(unsentCount))) return;
       // Offline, the token is only deleted from the device, and expires on the server.
       await accountsApi.revokeSession().catch(() => {});

@@ -29,9 +29,10 @@ const SCREENS = [
 ];
 
 export const listTabScreens = (audience) =>
-  (TABS[audience] ?? [])
-    .map((tab) => ({ ...tab, ...SCREENS.find(({ name }) => name === tab.name) }))
-    .filter(({ component }) => component);
+  (TABS[audience] ?? []).map((tab) => ({
+    ...tab,
+    ...SCREENS.find(({ name }) => name === tab.name),
+  }));
 
 export const listStackScreens = (audience) =>
   SCREENS.filter(
