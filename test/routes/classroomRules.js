@@ -100,6 +100,8 @@ export const CLASSROOM_RULES = {
     targetRecord('holiday', { isDestructive: true }),
   ),
   'GET /my/classes': allowRoles(LEARNER),
+  'GET /my/absence-alerts': allowRoles(LEARNER),
+  'PUT /my/absence-alerts': allowRoles(LEARNER, { body: { enabled: true } }),
 
   'POST /fees': allowOwners(PROVIDER, { body: { ...FEE_TERMS, enrolmentId: '$enrolment' } }),
   'POST /fees/bulk': allowOwners(PROVIDER, {

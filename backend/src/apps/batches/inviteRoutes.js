@@ -1,4 +1,3 @@
-import { APP_SCHEME } from '@chalklane/common/brand';
 import { formatInviteCode } from '@chalklane/common/invites';
 import { idParamsSchema } from '@chalklane/common/schemas/fields';
 import {
@@ -51,7 +50,7 @@ export const inviteRoutes = [
       renderPage(reply, 'apps/batches/invitePage', {
         title: 'Join your class',
         code: formatInviteCode(params.code),
-        appUrl: `${APP_SCHEME}://join/${params.code}`,
+        appUrl: `${settings.appLinkPrefix}join/${params.code}`,
         androidStoreUrl: settings.androidStoreUrl,
         iosStoreUrl: settings.iosStoreUrl,
       }),

@@ -1,4 +1,3 @@
-import { APP_SCHEME } from '@chalklane/common/brand';
 import { idParamsSchema } from '@chalklane/common/schemas/fields';
 import {
   enquirySchema,
@@ -141,7 +140,7 @@ export const routes = [
     respond: ({ settings }, { params }, { reply }) =>
       renderPage(reply, 'apps/leads/openThread', {
         title: 'Read and reply in the app',
-        appUrl: `${APP_SCHEME}://leads/${params.id}`,
+        appUrl: `${settings.appLinkPrefix}leads/${params.id}`,
         androidStoreUrl: settings.androidStoreUrl,
         iosStoreUrl: settings.iosStoreUrl,
       }),
