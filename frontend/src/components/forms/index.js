@@ -1,5 +1,5 @@
 export { ChipSelect, ChipsField } from './ChipsField';
-export { DateField, TimeField } from './DateTimeField';
+export { DateField } from './DateTimeField';
 export { Field } from './Field';
 export { FormScreen } from './FormScreen';
 export { FormSheet } from './FormSheet';

@@ -3,7 +3,6 @@ export { Badge, CountBadge } from './Badge';
 export { Button, IconButton } from './Button';
 export { Card, Divider, RowGroup } from './Card';
 export { Chip, ChipBar, ChipGroup, FilterChips } from './Chip';
-export { ChoiceTile } from './ChoiceTile';
 export { EmptyState } from './EmptyState';
 export { Fab, FAB_CLEARANCE } from './Fab';
 export { Icon, IconCircle } from './Icon';
