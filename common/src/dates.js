@@ -85,3 +85,9 @@ export const formatTimeAgo = (timestamp, now = new Date()) => {
   if (elapsedMs < 7 * DAY_MS) return `${formatCount(Math.floor(elapsedMs / DAY_MS), 'day')} ago`;
   return formatDateWithYear(timestamp);
 };
+
+const TIME_ZONE_NAMES = { 'Asia/Kolkata': 'India Standard Time', UTC: 'UTC' };
+
+/** "India Standard Time" or "New York time", for an IANA `timeZone`. */
+export const formatTimeZone = (timeZone) =>
+  TIME_ZONE_NAMES[timeZone] ?? `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;

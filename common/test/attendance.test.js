@@ -13,6 +13,7 @@ import {
   getEnrolmentDayStatus,
   listRegisterRows,
 } from '../src/attendance/batchMonth.js';
+import { describeMarkChange } from '../src/attendance/markChanges.js';
 import { getAttendancePercent, isUnderThreshold } from '../src/attendance/marks.js';
 import { findNextClass, getDayPlan } from '../src/attendance/schedule.js';
 
@@ -110,4 +111,11 @@ test('a derived month keeps the totals and has no marks', () => {
   const batchMonth = withEnrolment({ marks: { [MONDAY]: 'present' }, markedCount: 9 });
   const [enrolment] = deriveLaterMonth(batchMonth, '2027-02').enrolments;
   assert.deepEqual([enrolment.marks, enrolment.markedCount], [{}, 9]);
+});
+
+test('a change to a note alone is described without the mark', () => {
+  assert.equal(
+    describeMarkChange({ previousMark: 'late', previousNote: 'Bus', mark: 'late', note: '' }),
+    'Note removed: “Bus”',
+  );
 });

@@ -1,4 +1,5 @@
 import { DAY_STATUSES } from '@chalklane/common/attendance/dayStatuses';
+import { describeMarkChange } from '@chalklane/common/attendance/markChanges';
 import { formatDate, formatTimeAgo } from '@chalklane/common/dates';
 import { QueryView, Toolbar } from '../../../components/layout';
 import { Sheet } from '../../../components/modals/Sheet';
@@ -8,14 +9,6 @@ import { useRegisterChanges } from '../../../hooks/attendanceReports';
 
 const CLEARED = { tone: 'muted', icon: 'remove' };
 
-const describeValue = (mark, note) => (note ? `${mark} (“${note}”)` : mark);
-
-const describeChange = ({ previousMark, previousNote, mark, note }) => {
-  if (mark === previousMark && !previousNote) return `Note added: “${note}”`;
-  const outcome = mark ? `now ${describeValue(mark, note)}` : 'then cleared';
-  return `Was ${describeValue(previousMark, previousNote)}, ${outcome}`;
-};
-
 const ChangeRow = ({ change }) => {
   const { icon, tone } = DAY_STATUSES[change.mark] ?? CLEARED;
   return (
@@ -23,7 +16,7 @@ const ChangeRow = ({ change }) => {
       icon={icon}
       tone={tone}
       title={change.studentName}
-      subtitle={describeChange(change)}
+      subtitle={describeMarkChange(change)}
       trailing={
         <Text variant="caption" color="muted">
           {formatTimeAgo(change.changedAt)}

@@ -1,6 +1,7 @@
 import { FEE_PERIODS } from '@chalklane/common/catalogue';
 import { DEFAULT_FEE_TITLES } from '@chalklane/common/listings/feePlans';
 import { BLANK_FEE_PLAN } from '@chalklane/common/listings/formValues';
+import { CURRENCIES } from '@chalklane/common/money';
 import { LISTING_LIMITS } from '@chalklane/common/schemas/listingFields';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -23,6 +24,7 @@ export const FeesSection = ({ form, fields: { currency }, listing }) => {
   } = useFieldArray({ control: form.control, name: 'feePlans' });
   const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
   const isCurrencyLocked = listing?.currencyLocked;
+  const currencyName = CURRENCIES.find(({ code }) => code === currency).name;
   return (
     <>
       <RepeatedCards
@@ -59,7 +61,9 @@ export const FeesSection = ({ form, fields: { currency }, listing }) => {
       <PresetRow
         icon="cash-outline"
         label="Currency"
-        value={isCurrencyLocked ? `${currency}, fixed since you have recorded fees` : currency}
+        value={
+          isCurrencyLocked ? `${currencyName}, fixed since you have recorded fees` : currencyName
+        }
         onChange={isCurrencyLocked ? undefined : () => setIsCurrencySheetOpen(true)}
       />
       {isCurrencySheetOpen && (

@@ -1,3 +1,4 @@
+import { formatTimeZone } from '@chalklane/common/dates';
 import { BLANK_TIMING } from '@chalklane/common/listings/formValues';
 import { LISTING_LIMITS } from '@chalklane/common/schemas/listingFields';
 import { useState } from 'react';
@@ -60,7 +61,7 @@ export const TimingsSection = ({ form, fields }) => {
       <PresetRow
         icon="globe-outline"
         label="Time zone"
-        value={fields.timeZone.replaceAll('_', ' ')}
+        value={formatTimeZone(fields.timeZone)}
         onChange={() => setIsZoneSheetOpen(true)}
       />
       {isZoneSheetOpen && (
