@@ -31,7 +31,9 @@ export const useListingScope = () => {
   const { selectedId, selectListing } = useListingSelection();
   const listingsQuery = useOwnListings();
   const listings = listingsQuery.data?.items ?? NO_LISTINGS;
-  const selectedListing = listings.find(({ id }) => id === selectedId);
+  // A single listing counts as all listings, whose queries are the prefetched ones.
+  const selectedListing =
+    listings.length > 1 ? listings.find(({ id }) => id === selectedId) : undefined;
   return {
     listingsQuery,
     listings,

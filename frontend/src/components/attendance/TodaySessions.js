@@ -1,7 +1,8 @@
 import { formatTime } from '@chalklane/common/dates';
-import { formatCount } from '@chalklane/common/text';
+import { formatCount, joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { useTodaySessions } from '../../hooks/attendance';
+import { useBatchListingCaption } from '../../hooks/listingScope';
 import { createStyles, radius, spacing } from '../../styles/theme';
 import { Badge, Column, ListRow, RowGroup, Section, Text } from '../ui';
 
@@ -46,6 +47,7 @@ const SessionStatus = ({ session }) => {
 /** A card of classes from `useTodaySessions`. Each row opens its register. */
 export const SessionList = ({ sessions }) => {
   const navigation = useNavigation();
+  const getListingCaption = useBatchListingCaption();
   return (
     <RowGroup>
       {sessions.length === 0 && (
@@ -56,7 +58,7 @@ export const SessionList = ({ sessions }) => {
           key={session.batchId}
           leading={<StartTime time={session.start} />}
           title={session.batchName}
-          subtitle={describeSession(session)}
+          subtitle={joinCaption([getListingCaption(session.batchId), describeSession(session)])}
           trailing={<SessionStatus session={session} />}
           onPress={() => navigation.push('Attendance', { batchId: session.batchId })}
         />

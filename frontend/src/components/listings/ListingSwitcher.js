@@ -1,3 +1,6 @@
+import { getCategoryLabel } from '@chalklane/common/catalogue';
+import { getListingLabel, getListingName } from '@chalklane/common/listings/labels';
+import { joinCaption } from '@chalklane/common/text';
 import { useState } from 'react';
 import { useListingScope } from '../../context/ListingScopeContext';
 import { Toolbar } from '../layout';
@@ -6,8 +9,6 @@ import { Chip, ChipGroup, Icon } from '../ui';
 
 const ALL_LISTINGS = { id: null, name: 'All listings' };
 
-const getListingLabel = (listing) => listing.name || 'Untitled listing';
-
 /** Selects the listing that provider screens show. It is hidden for a provider with one listing. */
 export const ListingSwitcher = ({ allowsAll = false }) => {
   const { listings, listingId, activeListing, selectListing } = useListingScope();
@@ -15,10 +16,11 @@ export const ListingSwitcher = ({ allowsAll = false }) => {
   if (listings.length < 2) return null;
 
   const selected = allowsAll && !listingId ? ALL_LISTINGS : activeListing;
+  const selectedLabel = getListingLabel(selected, listings);
   const actions = (allowsAll ? [ALL_LISTINGS, ...listings] : listings).map((listing) => ({
     id: listing.id,
-    title: getListingLabel(listing),
-    subtitle: listing.locality,
+    title: getListingName(listing),
+    subtitle: joinCaption([listing.locality, getCategoryLabel(listing.category)]),
     icon: listing.id ? 'storefront-outline' : 'albums-outline',
     trailing: listing === selected && <Icon name="checkmark" color="primary" />,
     onPress: () => selectListing(listing.id),
@@ -30,8 +32,8 @@ export const ListingSwitcher = ({ allowsAll = false }) => {
         <Chip
           icon="storefront-outline"
           trailingIcon="chevron-down"
-          label={getListingLabel(selected)}
-          aria-label={`Switch listing: ${getListingLabel(selected)}`}
+          label={selectedLabel}
+          aria-label={`Switch listing: ${selectedLabel}`}
           onPress={() => setIsOpen(true)}
         />
       </ChipGroup>

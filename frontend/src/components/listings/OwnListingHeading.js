@@ -1,5 +1,6 @@
 import { getLowestFee } from '@chalklane/common/listings/feePlans';
 import { formatFee, summarizeListing } from '@chalklane/common/listings/format';
+import { getListingName } from '@chalklane/common/listings/labels';
 import { toThumbnailUrl } from '@chalklane/common/schemas/uploads';
 import { StyleSheet } from 'react-native';
 import { radius } from '../../styles/theme';
@@ -20,7 +21,7 @@ export const OwnListingHeading = ({ listing }) => {
       />
       <Column fill>
         <Text variant="bodyStrong" numberOfLines={2}>
-          {name || 'Untitled listing'}
+          {getListingName(listing)}
         </Text>
         <Text variant="small" color="muted" numberOfLines={2}>
           {summarizeListing(listing) || 'No category yet'}

@@ -26,7 +26,7 @@ const HolidaySheet = ({ listingId, today, onClose }) => {
         name="note"
         label="Name"
         placeholder="Diwali, summer break…"
-        hint="It covers every batch, and shows on your students’ calendars."
+        hint="It covers every batch of this listing, and shows on your students’ calendars."
       />
       <DateRangeFields form={form} />
     </FormSheet>

@@ -1,13 +1,16 @@
 import { formatPercent } from '@chalklane/common/attendance/marks';
 import { formatShortMonth } from '@chalklane/common/dates';
+import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { BarChart } from '../../../components/charts/BarChart';
 import { List } from '../../../components/lists/List';
 import { Card, Icon, Row, Text } from '../../../components/ui';
 import { useBatchTrends } from '../../../hooks/attendanceReports';
+import { useBatchListingCaption } from '../../../hooks/listingScope';
 
 const TrendCard = ({ trend: { batchId, batchName, months } }) => {
   const navigation = useNavigation();
+  const getListingCaption = useBatchListingCaption();
   const bars = months.map(({ month, percent }) => ({
     label: formatShortMonth(month),
     value: percent,
@@ -17,7 +20,7 @@ const TrendCard = ({ trend: { batchId, batchName, months } }) => {
     <Card onPress={() => navigation.navigate('MonthRegister', { batchId })}>
       <Row justify="space-between">
         <Text variant="bodyStrong" numberOfLines={2}>
-          {batchName}
+          {joinCaption([batchName, getListingCaption(batchId)])}
         </Text>
         <Icon name="chevron-forward" size={18} />
       </Row>

@@ -3,15 +3,17 @@ import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { AttendanceProgress } from '../../../components/attendance/AttendanceProgress';
 import { Avatar, Badge, Card, Column, Icon, ListRow, Row, Text } from '../../../components/ui';
+import { useBatchListingCaption } from '../../../hooks/listingScope';
 
 export const MissedRegisterCard = ({ item: { batchId, batchName, date, start, end } }) => {
   const navigation = useNavigation();
+  const getListingCaption = useBatchListingCaption();
   return (
     <Card isPadded={false}>
       <ListRow
         icon="alert-circle-outline"
         tone="danger"
-        title={batchName}
+        title={joinCaption([batchName, getListingCaption(batchId)])}
         subtitle={joinCaption([formatDate(date), formatTimeRange(start, end)])}
         onPress={() => navigation.navigate('Attendance', { batchId, date })}
       />
@@ -19,8 +21,9 @@ export const MissedRegisterCard = ({ item: { batchId, batchName, date, start, en
   );
 };
 
-const StudentCard = ({ student: { enrolmentId, studentName, batchName }, children }) => {
+const StudentCard = ({ student: { enrolmentId, studentName, batchId, batchName }, children }) => {
   const navigation = useNavigation();
+  const getListingCaption = useBatchListingCaption();
   return (
     <Card onPress={() => navigation.navigate('EnrolmentAttendance', { enrolmentId })}>
       <Row gap="md">
@@ -29,8 +32,8 @@ const StudentCard = ({ student: { enrolmentId, studentName, batchName }, childre
           <Text variant="bodyStrong" numberOfLines={2}>
             {studentName}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {batchName}
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {joinCaption([batchName, getListingCaption(batchId)])}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={18} />

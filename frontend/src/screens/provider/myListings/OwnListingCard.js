@@ -1,3 +1,4 @@
+import { getListingName } from '@chalklane/common/listings/labels';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,7 +22,7 @@ export const OwnListingCard = ({ listing }) => {
   const actions = useListingActions(listing);
   const hasEdits = useStoredEdits(listing.id).value !== null;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const name = listing.name || 'Untitled listing';
+  const name = getListingName(listing);
   const isDraft = ['local', 'draft'].includes(listing.status);
   const openEditor = () => navigation.navigate('ListingEditor', { listingId: listing.id });
 

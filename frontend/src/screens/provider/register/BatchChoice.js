@@ -1,4 +1,4 @@
-import { formatDays, formatTimeRange } from '@chalklane/common/dates';
+import { describeSchedule } from '@chalklane/common/batches';
 import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { SessionList } from '../../../components/attendance/TodaySessions';
@@ -6,25 +6,22 @@ import { Screen } from '../../../components/layout';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
 import { List } from '../../../components/lists/List';
 import { Card, Chip, ChipBar, ListRow, Section } from '../../../components/ui';
-import { useListingScope } from '../../../context/ListingScopeContext';
 import { useTodaySessions } from '../../../hooks/attendance';
-import { useBatches } from '../../../hooks/batches';
+import { useBatchListingCaption, useScopedBatches } from '../../../hooks/listingScope';
 
 /** The Attendance screen without a batch: today's classes, then every batch. */
 export const BatchChoice = () => {
   const navigation = useNavigation();
-  const { listingId } = useListingScope();
-  const query = useBatches();
+  const { query, batches: scopedBatches } = useScopedBatches();
+  const getListingCaption = useBatchListingCaption();
   const sessions = useTodaySessions();
-  const batches = (query.data?.items ?? []).filter(
-    (batch) => !batch.archived && (!listingId || batch.listingId === listingId),
-  );
+  const batches = scopedBatches.filter(({ archived }) => !archived);
 
   const renderBatch = ({ item: batch }) => (
     <Card isPadded={false}>
       <ListRow
         title={batch.name}
-        subtitle={joinCaption([formatDays(batch.days), formatTimeRange(batch.start, batch.end)])}
+        subtitle={joinCaption([getListingCaption(batch.id), describeSchedule(batch)])}
         onPress={() => navigation.push('Attendance', { batchId: batch.id })}
       />
     </Card>

@@ -7,6 +7,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { QueryView, Screen } from '../../../components/layout';
 import { IconButton } from '../../../components/ui';
 import { useBatchMonth } from '../../../hooks/attendance';
+import { useListingCaption } from '../../../hooks/listingScope';
 import { CalendarSheet } from './CalendarSheet';
 import { ClosedDay } from './ClosedDay';
 import { DateStrip } from './DateStrip';
@@ -32,6 +33,7 @@ const getDayCaption = ({ times, entry }, isEditable) => {
 export const Register = ({ batch, today, selectedDate }) => {
   const { batchId } = batch;
   const navigation = useNavigation();
+  const getListingCaption = useListingCaption();
   const [openedOn] = useState(today);
   const date = selectedDate ?? openedOn;
   const setDate = useCallback((nextDate) => navigation.setParams({ date: nextDate }), [navigation]);
@@ -62,6 +64,7 @@ export const Register = ({ batch, today, selectedDate }) => {
       title={batch.batchName}
       subtitle={joinCaption([
         date === today ? 'Today' : formatDate(date),
+        getListingCaption(batch.listingId),
         plan && getDayCaption(plan, isEditable),
       ])}
       actions={

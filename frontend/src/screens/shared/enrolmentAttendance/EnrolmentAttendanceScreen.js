@@ -1,5 +1,6 @@
 import { getEnrolmentDayStatus } from '@chalklane/common/attendance/batchMonth';
-import { formatDateWithYear, formatDays, formatTimeRange, getMonth } from '@chalklane/common/dates';
+import { describeSchedule } from '@chalklane/common/batches';
+import { formatDateWithYear, getMonth } from '@chalklane/common/dates';
 import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -15,7 +16,7 @@ import { spacing } from '../../../styles/theme';
 import { LeaveSheet } from './LeaveSheet';
 import { MonthDetails } from './MonthDetails';
 
-const SummaryCard = ({ batch: { days, start, end }, enrolment }) => {
+const SummaryCard = ({ batch, enrolment }) => {
   const { enrolmentId, joinedAt, leftAt } = enrolment;
   const totals = useQueuedTotals().get(enrolmentId) ?? enrolment;
   return (
@@ -23,8 +24,7 @@ const SummaryCard = ({ batch: { days, start, end }, enrolment }) => {
       <AttendanceProgress totals={totals} variant="title" />
       <Text variant="caption" color="muted">
         {joinCaption([
-          formatDays(days),
-          formatTimeRange(start, end),
+          describeSchedule(batch),
           leftAt ? `Until ${formatDateWithYear(leftAt)}` : `From ${formatDateWithYear(joinedAt)}`,
         ])}
       </Text>
