@@ -15,6 +15,7 @@ import { loadRoutes } from './domains.js';
 import { NotFoundError } from './platform/errors.js';
 import { handleError } from './platform/http/errorHandler.js';
 import { guardInput } from './platform/http/inputGuard.js';
+import { acceptEmptyJsonBodies } from './platform/http/requestBody.js';
 import { registerRoute } from './platform/http/routes.js';
 import { closeConnectionsOnShutdown } from './platform/http/shutdown.js';
 
@@ -55,6 +56,7 @@ export const buildServer = async (context, { plugins = [] } = {}) => {
     setSecurityHeaders(request.raw, reply.raw, done),
   );
   server.addHook('preValidation', guardInput);
+  acceptEmptyJsonBodies(server);
   closeConnectionsOnShutdown(server);
 
   await server.register(formbody);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { NotFoundError, UnauthorizedError } from '../errors.js';
 import { runIdempotentWrite } from './idempotency.js';
+import { createBodyNormalizer } from './requestBody.js';
 
 /**
  * @typedef {object} Route Properties that are not listed here are passed to Fastify as route options.
@@ -69,6 +70,7 @@ export const registerRoute = (server, context, route, authenticateRequest) => {
       request.user = await authenticate(context, request);
       assertAccess({ isPublic, roles }, request.user);
     },
+    ...(body && { preValidation: createBodyNormalizer(body) }),
     async handler(request, reply) {
       const recordId = write && (await runIdempotentWrite(context, request, write));
       reply.code(status);
