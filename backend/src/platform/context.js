@@ -1,7 +1,7 @@
-import pino from 'pino';
 import { systemClock } from './clock.js';
-import { createDatabase } from './database.js';
+import { createDatabase, SQL_STATES } from './database.js';
 import { createDiskFileStore } from './files.js';
+import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail.js';
 import { createPreparedReader } from './preparedReader.js';
 
@@ -17,21 +17,14 @@ import { createPreparedReader } from './preparedReader.js';
  * @property {import('pino').Logger} logger
  */
 
-// Logs name the route pattern, since paths and query strings hold codes, tickets and coordinates.
-// Errors are reduced to fixed fields, since PostgreSQL's `detail` repeats the values of a row.
-const serializers = {
-  req: (request) => ({ method: request.method, route: request.routeOptions.url }),
-  err: (error) => ({
-    type: error.name,
-    code: error.code,
-    message: error.message,
-    stack: error.stack,
-  }),
-};
+const MAX_TRANSACTION_ATTEMPTS = 3;
+// Deleting an account cascades through every domain, so no lock order can cover it. A concurrent
+// write either deadlocks with it or refers to a row that it has just deleted.
+const RETRYABLE_STATES = [SQL_STATES.deadlockDetected, SQL_STATES.foreignKeyViolation];
 
 /** Creates the Context for `settings`. An entry point passes its own services in `overrides`. */
 export const createContext = (settings, overrides = {}) => {
-  const logger = pino({ level: settings.logLevel, serializers });
+  const logger = overrides.logger ?? createLogger(settings.logLevel);
   return {
     settings,
     db: createDatabase(settings, logger),
@@ -49,6 +42,21 @@ export const createContext = (settings, overrides = {}) => {
 export const closeContext = (context) =>
   Promise.all([context.db.destroy(), context.preparedReader.close()]);
 
-/** Calls `callback` with a Context whose `db` is a transaction, and commits unless it throws. */
-export const runInTransaction = (context, callback) =>
-  context.db.transaction((db) => callback({ ...context, db }));
+/**
+ * Calls `callback` with a Context whose `db` is a transaction, and commits unless it throws. After
+ * an error in RETRYABLE_STATES it rolls back and calls `callback` again.
+ */
+export const runInTransaction = async (context, callback) => {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await context.db.transaction((db) => callback({ ...context, db }));
+    } catch (error) {
+      if (attempt === MAX_TRANSACTION_ATTEMPTS || !RETRYABLE_STATES.includes(error.code))
+        throw error;
+      context.logger.warn(
+        { code: error.code, constraint: error.constraint },
+        'retrying a transaction',
+      );
+    }
+  }
+};

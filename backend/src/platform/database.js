@@ -1,6 +1,8 @@
 import knex from 'knex';
 import pg from 'pg';
 
+export const SQL_STATES = { foreignKeyViolation: '23503', deadlockDetected: '40P01' };
+
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
 

@@ -1,3 +1,4 @@
+import { SQL_STATES } from '../database.js';
 import {
   ApiError,
   NotFoundError,
@@ -32,6 +33,8 @@ export const toApiError = (error) => {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(400, 'malformed_request', 'The request could not be read');
   }
+  // The caller's own account was deleted after the request was authenticated.
+  if (error.code === SQL_STATES.foreignKeyViolation) return new NotFoundError();
   if (isConnectionError(error)) return new UnavailableError();
   return new ApiError(500, 'internal_error', 'Something went wrong on our side. Please try again.');
 };
