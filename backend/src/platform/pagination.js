@@ -43,3 +43,10 @@ export const fetchPageByTimestamp = async (query, { table, column, direction, cu
     .limit(PAGE_SIZE + 1);
   return buildPage(rows, (row) => [row[column], row.id]);
 };
+
+/** Yields `fetchRows(chunk)` for each run of `chunkSize` of `ids`, one query at a time. */
+export async function* fetchInChunks(ids, chunkSize, fetchRows) {
+  for (let offset = 0; offset < ids.length; offset += chunkSize) {
+    yield await fetchRows(ids.slice(offset, offset + chunkSize));
+  }
+}

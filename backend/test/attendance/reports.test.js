@@ -236,11 +236,17 @@ test('a parent’s data export holds their child’s marks alone, without notes'
 test('a provider’s data export holds the marks and their history', async () => {
   const { provider, enrolment } = await createMarkedClass('A');
   await saveLetters(provider, enrolment, 'P');
-  const { attendance, attendanceChanges } = await personalData.exportPersonalData(
-    backend.context,
-    provider.user,
-  );
+  const { attendance, attendanceChanges } = await provider.get('/me/export');
   assert.deepEqual([attendance[0].mark, attendanceChanges[0].previousMark], ['present', 'absent']);
+});
+
+test('a data export that is streamed in several parts holds each mark once', async () => {
+  const studentNames = Array.from({ length: 21 }, (_, index) => `Student ${index}`);
+  const { provider, batch, enrolments } = await createClass(backend, { studentNames });
+  const marks = enrolments.map(({ id }) => ({ enrolmentId: id, mark: 'present' }));
+  await provider.put('/attendance', { batchId: batch.id, date: TODAY, marks });
+  const { attendance } = await provider.get('/me/export');
+  assert.deepEqual(attendance.map(({ studentName }) => studentName).sort(), studentNames.sort());
 });
 
 test('a provider is told how many marks deletion removes', async () => {

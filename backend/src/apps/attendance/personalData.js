@@ -1,11 +1,17 @@
+import { fetchInChunks } from '../../platform/pagination.js';
 import * as queries from './personalDataQueries.js';
+
+const ENROLMENTS_PER_QUERY = 20;
 
 /** A provider gets their registers and calendar; a learner, their children's marks without notes. */
 export const exportPersonalData = async ({ db }, user) => {
   if (user.role !== 'provider') return { attendance: await queries.listLearnerMarks(db, user.id) };
+  const enrolmentIds = await queries.listProviderEnrolmentIds(db, user.id);
+  const fetchByEnrolment = (listRows) =>
+    fetchInChunks(enrolmentIds, ENROLMENTS_PER_QUERY, (ids) => listRows(db, ids));
   return {
-    attendance: await queries.listProviderMarks(db, user.id),
-    attendanceChanges: await queries.listProviderChanges(db, user.id),
+    attendance: fetchByEnrolment(queries.listMarks),
+    attendanceChanges: fetchByEnrolment(queries.listChanges),
     calendarEntries: await queries.listProviderEntries(db, user.id),
   };
 };

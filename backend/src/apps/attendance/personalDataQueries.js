@@ -14,15 +14,20 @@ const selectProviderEntries = (db, ownerId) =>
 export const listLearnerMarks = (db, learnerId) =>
   selectWithNames(db, 'attendance').where('s.learnerId', learnerId);
 
-export const listProviderMarks = (db, ownerId) =>
-  selectWithNames(db, 'attendance')
-    .select('a.note')
-    .whereIn('b.listingId', selectOwnedListingIds(db, ownerId));
+export const listProviderEnrolmentIds = (db, ownerId) =>
+  db('enrolments as e')
+    .join('batches as b', 'b.id', 'e.batchId')
+    .whereIn('b.listingId', selectOwnedListingIds(db, ownerId))
+    .orderBy('e.id')
+    .pluck('e.id');
 
-export const listProviderChanges = (db, ownerId) =>
+export const listMarks = (db, enrolmentIds) =>
+  selectWithNames(db, 'attendance').select('a.note').whereIn('a.enrolmentId', enrolmentIds);
+
+export const listChanges = (db, enrolmentIds) =>
   selectWithNames(db, 'attendanceChanges')
     .select('a.note', 'a.previousMark', 'a.previousNote', 'a.changedAt')
-    .whereIn('b.listingId', selectOwnedListingIds(db, ownerId));
+    .whereIn('a.enrolmentId', enrolmentIds);
 
 export const listProviderEntries = (db, ownerId) =>
   selectProviderEntries(db, ownerId).orderBy('from');

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@chalklane/common/durations';
 import { formatCount } from '@chalklane/common/text';
 import { importDomainModules } from '../../domains.js';
 import { runInTransaction } from '../../platform/context.js';
+import { streamJson } from '../../platform/documents/json.js';
 import { consumeRateLimit } from '../../platform/rateLimits.js';
 import { consumeSignInCode, deleteUser, findUserByEmail, lockUser } from '../accounts/service.js';
 
@@ -21,10 +22,11 @@ const callDomains = async (functionName, context, user) => {
   return results;
 };
 
+/** Returns a JSON stream, so that an institute's years of marks and fees never sit in memory. */
 export const exportAccount = async (context, user) => {
   await consumeRateLimit(context, EXPORTS_PER_USER, user.id);
   const sections = await callDomains('exportPersonalData', context, user);
-  return Object.assign({ exportedAt: context.clock.now() }, ...sections);
+  return streamJson(Object.assign({ exportedAt: context.clock.now() }, ...sections));
 };
 
 /** Lists what a deletion would remove, as phrases such as "3 reviews". */
