@@ -174,6 +174,13 @@ test('cancelling a past class tells no one', async () => {
   assert.deepEqual(await listFeed(parent, 'schedule'), []);
 });
 
+test('cancelling a class of an archived batch tells no one', async () => {
+  const { provider, batch, parent } = await createClassWithParent(backend);
+  await provider.patch(`/batches/${batch.id}`, { archived: true });
+  await addCalendarEntry(provider, { kind: 'cancellation', batchId: batch.id, date: TODAY });
+  assert.deepEqual(await listFeed(parent, 'schedule'), []);
+});
+
 test('students are told when a cancelled class is restored', async () => {
   const { provider, batch, parent } = await createClassWithParent(backend);
   const { id } = await addCalendarEntry(provider, {

@@ -22,7 +22,8 @@ const getChangeLabel = ({ times, entry }) => {
  */
 export const announceClassChange = async (context, user, dayBefore, dayAfter) => {
   const { schedule, date, times, entry } = dayAfter;
-  if (date < schedule.today || Boolean(times) === Boolean(dayBefore.times)) return;
+  if (schedule.archived || date < schedule.today) return;
+  if (Boolean(times) === Boolean(dayBefore.times)) return;
   await consumeRateLimit(context, CLASS_CHANGE_LIMIT, schedule.batchId);
   const { start, end } = times ?? dayBefore.times;
   const summary = `${formatDate(date)}, ${formatTimeRange(start, end)}, at ${schedule.listingName}`;
