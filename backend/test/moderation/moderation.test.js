@@ -96,6 +96,12 @@ test('removing a review recomputes the rating', async () => {
   assert.equal((await backend.guest.get(`/listings/${listing.id}`)).ratingCount, 0);
 });
 
+test('a report can be upheld after its author has deleted the review', async () => {
+  const { learner, review } = await createReviewedListing('This class is shit');
+  await learner.delete(`/reviews/${review.id}`);
+  assert.equal((await resolveFirstReport(review, 'remove_review')).status, 200);
+});
+
 test('an abusive reply cannot get the review itself removed', async () => {
   const { provider, review } = await createReviewedListing('Often late');
   await provider.put(`/reviews/${review.id}/reply`, { text: 'That is bullshit' });

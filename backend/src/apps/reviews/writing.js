@@ -88,6 +88,8 @@ export const deleteReview = async (context, { id, listingId }) => {
 export const deleteOwnReview = async (context, user, id) =>
   deleteReview(context, await getOwnReview(context, user, id));
 
-/** Deletes any learner's review, for moderation. */
-export const removeReview = async (context, id) =>
-  deleteReview(context, await getReview(context, id));
+/** Deletes any learner's review, for moderation, unless its author already has. */
+export const removeReview = async (context, id) => {
+  const review = await queries.findReview(context.db, id);
+  if (review) await deleteReview(context, review);
+};
