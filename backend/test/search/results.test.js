@@ -185,7 +185,7 @@ test('suggestions are the nearest names with a word that starts as typed', async
 
 test('the map clusters neighbours and pins a listing that is alone', async () => {
   const area = await createArea(backend);
-  for (const distanceKm of [1, 1.001, 8]) await area.publishListing({ distanceKm });
+  for (const distanceKm of [1, 1.1, 8]) await area.publishListing({ distanceKm });
   const { pins, clusters } = await area.search({}, '/listings/map');
   assert.deepEqual(
     pins.map(({ distanceKm }) => distanceKm),
@@ -197,9 +197,18 @@ test('the map clusters neighbours and pins a listing that is alone', async () =>
   );
 });
 
-test('a cluster on one point carries its listings, since no zoom splits it', async () => {
+test('neighbours on either side of a tile edge form one cluster', async () => {
   const area = await createArea(backend);
-  for (const name of ['Meera', 'Ravi']) await area.publishListing({ name });
+  // The equator is a tile edge at every zoom.
+  for (const lat of [-0.001, 0.001]) await area.publishListing({ lat });
+  const { pins, clusters } = await area.search({ lat: 0 }, '/listings/map');
+  assert.deepEqual([pins, clusters.map(({ count }) => count)], [[], [2]]);
+});
+
+test('a cluster within one building carries its listings, since no zoom splits it', async () => {
+  const area = await createArea(backend);
+  await area.publishListing({ name: 'Meera', distanceKm: 1 });
+  await area.publishListing({ name: 'Ravi', distanceKm: 1.005 });
   const { clusters } = await area.search({}, '/listings/map');
   assert.deepEqual(clusters[0].listings.map(({ name }) => name).sort(), ['Meera', 'Ravi']);
 });

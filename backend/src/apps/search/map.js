@@ -3,6 +3,7 @@ import { createCriteria } from './criteria.js';
 import { addDefaultCurrency } from './currency.js';
 import { getBoundingBox } from './geometry.js';
 import { listTiles } from './mapQueries.js';
+import { mergeOverlappingTiles } from './mapTiles.js';
 import { findMatches } from './pageQueries.js';
 
 // On a phone, a tile is then a little larger than a price pin.
@@ -43,7 +44,8 @@ const toCluster = ({ count, lat, lng, south, north, west, east }, listings) => (
 /** Returns the search's matches in the viewport: a pin for one alone in its tile, else a cluster. */
 export const searchMap = async (context, query) => {
   const criteria = createCriteria(await addDefaultCurrency(context, query, findMatches));
-  const tiles = await listTiles(context, criteria, planTiles(criteria, query));
+  const tilePlan = planTiles(criteria, query);
+  const tiles = mergeOverlappingTiles(await listTiles(context, criteria, tilePlan), tilePlan);
   const listingIds = tiles.flatMap((tile) => tile.listingIds);
   const cards = await listListingCards(context, listingIds, criteria.center);
   const cardsById = new Map(cards.map((card) => [card.id, card]));

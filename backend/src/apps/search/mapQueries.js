@@ -1,13 +1,14 @@
 import { createBindings } from '../../platform/preparedReader.js';
+import { MAX_SITE_DEGREES } from './mapTiles.js';
 import { bindCellRuns, compileScans, limitToCircle, selectFromCells } from './scanSql.js';
 
-const MAX_IDS_PER_POINT = 10;
+const MAX_IDS_PER_SITE = 10;
 const TILE_ROW_STRIDE = 1e8;
 
 /**
  * Groups the matches inside `area` by tiles of `tileHeight` × `tileWidth` degrees. Longitudes are
  * measured eastwards from `area.west`, so they exceed 180 past the antimeridian. `listingIds` and
- * `planAmounts` are empty unless all matches of the tile share one point.
+ * `planAmounts` are empty unless all matches of the tile lie within MAX_SITE_DEGREES.
  */
 export const listTiles = (context, criteria, { area, scanBox, tileHeight, tileWidth }) => {
   const { bind, values } = createBindings();
@@ -16,17 +17,17 @@ export const listTiles = (context, criteria, { area, scanBox, tileHeight, tileWi
   const west = bind(area.west, 'float8');
   const columns = `listing_id, ${planAmount} as plan_amount,
     degrees(asin(z)) as lat, degrees(atan2(y, x)) as signed_lng`;
-  const isOnePoint = 'min(lat) = max(lat) and min(lng) = max(lng)';
-  const collectAtOnePoint = (column) =>
-    `case when ${isOnePoint} then (array_agg(${column}))[:${MAX_IDS_PER_POINT}] else '{}' end`;
+  const isOneSite = `greatest(max(lat) - min(lat), max(lng) - min(lng)) <= ${MAX_SITE_DEGREES}`;
+  const collectAtOneSite = (column) =>
+    `case when ${isOneSite} then (array_agg(${column}))[:${MAX_IDS_PER_SITE}] else '{}' end`;
   const tile = `floor(lat / ${bind(tileHeight, 'float8')}) * ${TILE_ROW_STRIDE}
     + floor(lng / ${bind(tileWidth, 'float8')})`;
   // Behind `offset 0` the planner expects few tiles, and hashes the rows instead of sorting them.
   return context.preparedReader.queryRows(
     `select count(*), avg(lat) as lat, avg(lng) as lng,
        min(lat) as south, max(lat) as north, min(lng) as west, max(lng) as east,
-       ${collectAtOnePoint('listing_id')} as "listingIds",
-       ${collectAtOnePoint('plan_amount::float8')} as "planAmounts"
+       ${collectAtOneSite('listing_id')} as "listingIds",
+       ${collectAtOneSite('plan_amount::float8')} as "planAmounts"
      from (
        select listing_id, plan_amount, lat, lng, ${tile} as tile
        from (${selectFromCells(circleScans, columns, bindCellRuns(bind, scanBox))}) as match,
