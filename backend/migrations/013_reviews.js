@@ -12,6 +12,14 @@ export const up = (db) =>
       unique (learner_id, listing_id)
     );
     create index on reviews (listing_id, created_at desc, id desc) include (stars);
+
+    -- A learner whose review of a listing was removed by an admin.
+    create table review_bans (
+      learner_id uuid not null references users on delete cascade,
+      listing_id uuid not null references listings on delete cascade,
+      primary key (learner_id, listing_id)
+    );
+    create index on review_bans (listing_id);
   `);
 
-export const down = (db) => db.raw('drop table reviews');
+export const down = (db) => db.raw('drop table review_bans, reviews');

@@ -108,6 +108,15 @@ test('an abusive reply cannot get the review itself removed', async () => {
   assert.equal((await resolveFirstReport(review, 'remove_review')).status, 400);
 });
 
+test('the author of a removed review cannot review that listing again', async () => {
+  const { learner, listing, review } = await createReviewedListing('This class is shit');
+  await resolveFirstReport(review, 'remove_review');
+  await assert.rejects(
+    learner.post(`/listings/${listing.id}/reviews`, { stars: 1 }),
+    /review_removed/,
+  );
+});
+
 test('a suspension ends the sessions and refuses new ones', async () => {
   const { provider } = await createResolvedListing('suspend');
   assert.equal((await provider.request('GET', '/me')).status, 401);

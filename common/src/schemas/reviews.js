@@ -35,6 +35,7 @@ export const reviewPageSchema = createPageSchema(reviewSchema).extend({
   ratingCount: z.int(),
   starCounts: z.array(z.object({ stars: z.int(), count: z.int() })),
   ownReview: reviewSchema.nullable(),
+  isBanned: z.boolean(),
   canReview: z.boolean(),
   canReply: z.boolean(),
 });

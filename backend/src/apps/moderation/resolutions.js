@@ -1,7 +1,7 @@
 import { suspendUser } from '../accounts/service.js';
 import { takeDownListing, unpublishOwnedListings } from '../listings/service.js';
 import { createNotifications } from '../notifications/service.js';
-import { removeReply, removeReview } from '../reviews/service.js';
+import { banReviewAuthor, removeReply, removeReview } from '../reviews/service.js';
 
 const notifyAuthor = (context, userId, title, path = '/settings') => {
   const body = `It broke our terms of use. If you think this is a mistake, write to ${context.settings.contactEmail}.`;
@@ -15,6 +15,7 @@ const RESOLUTION_HANDLERS = {
   },
 
   async remove_review(context, { targetId, authorId }) {
+    await banReviewAuthor(context, targetId);
     await removeReview(context, targetId);
     await notifyAuthor(context, authorId, 'Your review was removed');
   },

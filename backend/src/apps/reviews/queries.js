@@ -45,6 +45,16 @@ export const updateReview = (db, id, changes) => db('reviews').where({ id }).upd
 
 export const deleteReview = (db, id) => db('reviews').where({ id }).delete();
 
+export const insertAuthorBan = (db, reviewId) =>
+  db.raw(
+    `insert into review_bans (learner_id, listing_id)
+     select learner_id, listing_id from reviews where id = ? on conflict do nothing`,
+    [reviewId],
+  );
+
+export const hasBan = async (db, learnerId, listingId) =>
+  Boolean(await db('reviewBans').where({ learnerId, listingId }).first());
+
 const selectOwnerReplies = (db, ownerId) =>
   db('reviews')
     .whereIn('listingId', db('listings').where({ ownerId }).select('id'))

@@ -18,12 +18,20 @@ export const getReview = async ({ db }, id) =>
 
 const getPermissions = async (context, user, listing) => {
   if (user?.role !== 'learner') {
-    return { ownReview: null, canReview: false, canReply: user?.id === listing.ownerId };
+    return {
+      ownReview: null,
+      isBanned: false,
+      canReview: false,
+      canReply: user?.id === listing.ownerId,
+    };
   }
   const ownReview = await queries.findLearnerReview(context.db, user.id, listing.id);
+  const isBanned = await queries.hasBan(context.db, user.id, listing.id);
+  const isEligible = Boolean(ownReview) || (await isEligibleReviewer(context, user.id, listing.id));
   return {
     ownReview: ownReview ? toPublicReview(ownReview) : null,
-    canReview: Boolean(ownReview) || (await isEligibleReviewer(context, user.id, listing.id)),
+    isBanned,
+    canReview: isEligible && !isBanned,
     canReply: false,
   };
 };

@@ -1,3 +1,9 @@
 export { getReview, listReviews } from './reading.js';
 export { deleteOwnReply, removeReply, saveReply } from './replies.js';
-export { createReview, deleteOwnReview, removeReview, updateReview } from './writing.js';
+export {
+  banReviewAuthor,
+  createReview,
+  deleteOwnReview,
+  removeReview,
+  updateReview,
+} from './writing.js';

@@ -20,6 +20,12 @@ const NEW_REVIEW_LIMIT = {
 
 const assertEligible = async (context, user, listing) => {
   if (!listing.ownerId) throw new NotFoundError();
+  if (await queries.hasBan(context.db, user.id, listing.id)) {
+    throw new ConflictError(
+      'review_removed',
+      'Our staff removed your review, so you can’t review this listing again',
+    );
+  }
   if (await isEligibleReviewer(context, user.id, listing.id)) return;
   if (!listing.published) throw new NotFoundError();
   throw new ConflictError(
@@ -78,6 +84,9 @@ export const updateReview = async (context, user, id, changes) => {
   await recomputeRating(context, review.listingId);
   await flagAbusiveText(context, { targetType: 'review', targetId: id, authorId: user.id, text });
 };
+
+/** Stops the author of the review `id` from reviewing its listing again. */
+export const banReviewAuthor = ({ db }, id) => queries.insertAuthorBan(db, id);
 
 export const deleteReview = async (context, { id, listingId }) => {
   await lockListing(context, listingId);

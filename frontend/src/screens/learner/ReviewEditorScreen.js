@@ -63,13 +63,22 @@ const ReviewForm = ({ listingId, listingName, ownReview, onSaved, onDeleted }) =
   );
 };
 
-const IneligibleScreen = ({ listingName }) => (
+const NOT_ENROLLED_STATE = {
+  icon: 'star-outline',
+  title: 'Join a class first',
+  message: 'You can write a review once you have joined a class here.',
+};
+
+const BANNED_STATE = {
+  icon: 'flag-outline',
+  tone: 'muted',
+  title: 'Your review was removed',
+  message: 'It broke our terms of use, so you can’t review this listing again.',
+};
+
+const IneligibleScreen = ({ listingName, isBanned }) => (
   <Screen title="Write a review" subtitle={listingName}>
-    <EmptyState
-      icon="star-outline"
-      title="Join a class first"
-      message="You can write a review once you have joined a class here."
-    />
+    <EmptyState {...(isBanned ? BANNED_STATE : NOT_ENROLLED_STATE)} />
   </Screen>
 );
 
@@ -86,7 +95,7 @@ export const ReviewEditorScreen = ({ navigation, route }) => {
 
   return (
     <QueryScreen title="Your review" query={reviewsQuery}>
-      {({ listingName, ownReview, canReview }) =>
+      {({ listingName, ownReview, canReview, isBanned }) =>
         canReview ? (
           <ReviewForm
             key={ownReview?.id}
@@ -97,7 +106,7 @@ export const ReviewEditorScreen = ({ navigation, route }) => {
             onDeleted={() => setIsDeleted(true)}
           />
         ) : (
-          <IneligibleScreen listingName={listingName} />
+          <IneligibleScreen listingName={listingName} isBanned={isBanned} />
         )
       }
     </QueryScreen>

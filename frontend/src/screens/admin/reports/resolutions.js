@@ -10,7 +10,7 @@ export const RESOLUTIONS = {
   remove_review: {
     icon: 'trash-outline',
     title: 'Remove review',
-    effect: 'It is deleted and no longer counts in the rating.',
+    effect: 'It leaves the rating, and its author can’t review that listing again.',
     result: 'Review removed',
   },
   remove_reply: {
