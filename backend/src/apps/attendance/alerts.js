@@ -1,4 +1,4 @@
-import { formatDate, shiftDate } from '@chalklane/common/dates';
+import { formatDate, getMonth, shiftDate } from '@chalklane/common/dates';
 import { MINUTE_MS } from '@chalklane/common/durations';
 import { runInTransaction } from '../../platform/context.js';
 import { enqueueJob } from '../../platform/jobs.js';
@@ -37,7 +37,7 @@ export const sendAbsenceAlerts = (outerContext, { listingId, enrolmentIds, date,
         kind: 'absence',
         title: `${absence.studentName} was absent`,
         body: `${absence.batchName} on ${formatDate(date)}, at ${absence.listingName}`,
-        path: `/enrolments/${absence.enrolmentId}`,
+        path: `/enrolments/${absence.enrolmentId}?month=${getMonth(date)}`,
       })),
     );
   });
@@ -64,7 +64,7 @@ export const retractAbsenceAlerts = async (context, user, schedule, { date, chan
         kind: 'absence',
         title: `Correction: ${studentName} ${mark ? `was ${mark}` : 'is no longer marked absent'}`,
         body: `${schedule.batchName} on ${formatDate(date)}, at ${schedule.listingName}`,
-        path: `/enrolments/${enrolmentId}`,
+        path: `/enrolments/${enrolmentId}?month=${getMonth(date)}`,
       })),
   );
 };

@@ -1,4 +1,4 @@
-import { formatDate, formatTimeRange } from '@chalklane/common/dates';
+import { formatDate, formatTimeRange, getMonth } from '@chalklane/common/dates';
 import { DAY_MS } from '@chalklane/common/durations';
 import { consumeRateLimit } from '../../platform/rateLimits.js';
 import { createNotifications } from '../notifications/service.js';
@@ -36,7 +36,7 @@ export const announceClassChange = async (context, user, dayBefore, dayAfter) =>
       kind: 'schedule',
       title: `${getChangeLabel(dayAfter)}: ${schedule.batchName}`,
       body: entry?.note ? `${summary}. ${entry.note}` : summary,
-      path: `/enrolments/${enrolmentId}`,
+      path: `/enrolments/${enrolmentId}?month=${getMonth(date)}`,
     })),
   );
 };

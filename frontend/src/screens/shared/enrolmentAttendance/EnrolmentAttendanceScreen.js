@@ -1,6 +1,7 @@
 import { getEnrolmentDayStatus } from '@chalklane/common/attendance/batchMonth';
 import { describeSchedule } from '@chalklane/common/batches';
 import { formatDateWithYear, getMonth } from '@chalklane/common/dates';
+import { monthSchema } from '@chalklane/common/schemas/fields';
 import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -33,14 +34,13 @@ const SummaryCard = ({ batch, enrolment }) => {
 };
 
 /** `batch` is the current BatchMonth of the one enrolment. */
-const EnrolmentAttendance = ({ batch }) => {
+const EnrolmentAttendance = ({ batch, initialMonth }) => {
   const navigation = useNavigation();
   const isProvider = useAuth().user.role === 'provider';
   const [enrolment] = batch.enrolments;
   const { enrolmentId, studentId, leftAt } = enrolment;
-  const [month, setMonth] = useState(
-    leftAt && getMonth(leftAt) < batch.month ? getMonth(leftAt) : batch.month,
-  );
+  const latestMonth = leftAt && getMonth(leftAt) < batch.month ? getMonth(leftAt) : batch.month;
+  const [month, setMonth] = useState(initialMonth ?? latestMonth);
   const [isLeaveOpen, setIsLeaveOpen] = useState(false);
   const { query, today } = useEnrolmentMonth(enrolmentId, month);
 
@@ -95,10 +95,16 @@ const EnrolmentAttendance = ({ batch }) => {
 };
 
 export const EnrolmentAttendanceScreen = ({ route }) => {
-  const { enrolmentId } = route.params;
+  const { enrolmentId, month } = route.params;
   return (
     <QueryScreen title="Attendance" query={useEnrolmentMonth(enrolmentId).query}>
-      {(batch) => <EnrolmentAttendance key={enrolmentId} batch={batch} />}
+      {(batch) => (
+        <EnrolmentAttendance
+          key={enrolmentId}
+          batch={batch}
+          initialMonth={monthSchema.safeParse(month).data}
+        />
+      )}
     </QueryScreen>
   );
 };
