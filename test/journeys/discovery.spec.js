@@ -252,3 +252,20 @@ test('a guest who enquires signs in and arrives at the enquiry form', async ({
   await submitEmailCode(page, backend, learner.user.email);
   await expect(getButton(page, 'Send enquiry')).toBeVisible();
 });
+
+test('a guest who backs out of an enquiry and signs in later arrives at Home', async ({
+  backend,
+  openApp,
+}) => {
+  const { learner, listings } = await createArea(backend, [{ name: 'Alpha' }]);
+  const page = await openApp({ path: `/listings/${listings[0].id}` });
+  await getButton(page, 'Enquire').click();
+  await getText(page, 'Sign in to send your enquiry').waitFor();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Enquire').waitFor();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Continue with e-mail').click();
+  await submitEmailCode(page, backend, learner.user.email);
+  await expect(getCard(page, 'Alpha')).toBeVisible();
+});

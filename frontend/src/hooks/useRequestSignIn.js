@@ -2,17 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { setDestination } from '../navigation/destination';
 
 /**
- * Returns `requestSignIn({reason, params, nextRoute})` for a guest. After sign-in the current stack
- * reopens, with `params` merged into its top screen and `nextRoute` (`{name, params}`) above it.
+ * Returns `requestSignIn({reason, nextRoute, onCancel})` for a guest. After sign-in the current stack
+ * reopens, with `nextRoute` (`{name, params}`) above it. Going back instead calls `onCancel`.
  */
 export const useRequestSignIn = () => {
   const navigation = useNavigation();
-  return ({ reason, params, nextRoute }) => {
-    const routes = navigation
-      .getState()
-      .routes.map((route) => ({ name: route.name, params: route.params }));
-    routes.at(-1).params = { ...routes.at(-1).params, ...params };
+  return ({ reason, nextRoute, onCancel }) => {
+    const routes = navigation.getState().routes.map(({ name, params }) => ({ name, params }));
     setDestination({ routes: nextRoute ? [...routes, nextRoute] : routes });
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      setDestination(null);
+      onCancel?.();
+    });
     navigation.navigate('SignIn', { reason });
   };
 };

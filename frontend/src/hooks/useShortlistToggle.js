@@ -21,7 +21,10 @@ export const useShortlistToggle = (listingId) => {
       setShortlisted({ listingId, isShortlisted: !isShortlisted });
     } else {
       shortlistAfterSignIn(listingId);
-      requestSignIn({ reason: 'Sign in to keep a shortlist' });
+      requestSignIn({
+        reason: 'Sign in to keep a shortlist',
+        onCancel: () => shortlistAfterSignIn(null),
+      });
     }
   };
   return { isShortlisted, toggleShortlisted };

@@ -28,7 +28,7 @@ export const batchScreens = [
   {
     name: 'JoinClass',
     component: JoinClassScreen,
-    audiences: ['learner', 'provider'],
+    audiences: ['guest', 'learner', 'provider'],
     path: 'join/:code?',
   },
   { name: 'Updates', component: UpdatesScreen, audiences: ['learner'], path: 'updates' },

@@ -10,6 +10,7 @@ import { Screen, ScrollBody } from '../../components/layout';
 import { Column, EmptyState, IconCircle, Text } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
 import { useAcceptInvite } from '../../hooks/students';
+import { useRequestSignIn } from '../../hooks/useRequestSignIn';
 
 const TITLE = 'Join a class';
 
@@ -75,9 +76,28 @@ const InviteForm = ({ navigation, linkCode }) => {
   );
 };
 
+const GuestInvite = () => {
+  const requestSignIn = useRequestSignIn();
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon="ticket-outline"
+        title="You’re invited"
+        message="Follow your class’s attendance, fees and updates with a free account. We’ll keep your code while you sign in."
+        action={{
+          title: 'Sign in to join',
+          onPress: () => requestSignIn({ reason: 'Sign in to join your class' }),
+        }}
+      />
+    </Screen>
+  );
+};
+
 export const JoinClassScreen = ({ navigation, route }) => {
   const code = route.params?.code;
-  if (useAuth().user.role === 'learner') {
+  const { user } = useAuth();
+  if (!user) return <GuestInvite />;
+  if (user.role === 'learner') {
     return <InviteForm key={code} navigation={navigation} linkCode={code} />;
   }
   return (

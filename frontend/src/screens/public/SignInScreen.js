@@ -8,6 +8,7 @@ import {
 import { Screen, ScrollBody } from '../../components/layout';
 import { Column, Text } from '../../components/ui';
 import { useRequestSignInCode } from '../../hooks/accounts';
+import { SocialSignInButtons } from './SocialSignInButtons';
 
 export const SignInScreen = ({ navigation, route }) => {
   const form = useSchemaForm(codeRequestSchema, { email: '' });
@@ -43,6 +44,9 @@ export const SignInScreen = ({ navigation, route }) => {
           enterKeyHint="send"
           onSubmitEditing={createSubmitHandler(form, sendCode)}
         />
+        <Column gap="sm">
+          <SocialSignInButtons />
+        </Column>
       </ScrollBody>
     </Screen>
   );

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Logo, Row, Text } from '../../../components/ui';
 import { useServices } from '../../../context/ServicesContext';
 import { createStyles, radius, spacing } from '../../../styles/theme';
+import { SocialSignInButtons } from '../SocialSignInButtons';
 import { LaneIllustration } from './LaneIllustration';
-import { SocialSignInButtons } from './SocialSignInButtons';
 
 export const WelcomeScreen = ({ navigation }) => {
   const styles = useStyles();

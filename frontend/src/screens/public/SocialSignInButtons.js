@@ -1,8 +1,8 @@
 import { SOCIAL_PROVIDER_NAMES } from '@chalklane/common/schemas/accounts';
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/ui';
-import { useToast } from '../../../context/ToastContext';
-import { useSocialProviders, useSocialSignIn } from '../../../hooks/accounts';
+import { Button } from '../../components/ui';
+import { useToast } from '../../context/ToastContext';
+import { useSocialProviders, useSocialSignIn } from '../../hooks/accounts';
 
 /** A button for each social provider that the server is configured for. */
 export const SocialSignInButtons = () => {
