@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import * as attendanceApi from '../api/attendance';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 const ALERT_SETTING_KEY = ['attendance', 'alertSetting'];
 
@@ -15,12 +14,9 @@ const SECTION_QUERIES = {
 /** Returns the classes' `query`, and `refreshSections`, which refetches fees and updates with it. */
 export const useMyClasses = () => {
   const queryClient = useQueryClient();
-  // A tab stays mounted, and a mark other than an absence sends no event.
-  useFocusEffect(
-    useCallback(() => {
-      queryClient.refetchQueries({ ...SECTION_QUERIES, stale: true }, { cancelRefetch: false });
-    }, [queryClient]),
-  );
+  // A mark other than an absence sends no event, and neither does a monthly due.
+  useRefetchOnFocus('myClasses');
+  useRefetchOnFocus('fees');
   return {
     query: useQuery({ queryKey: ['myClasses'], queryFn: attendanceApi.listMyClasses }),
     refreshSections: () => queryClient.refetchQueries(SECTION_QUERIES),

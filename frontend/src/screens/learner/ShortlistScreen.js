@@ -4,6 +4,7 @@ import { CompareBar } from '../../components/listings/CompareBar';
 import { ListingCard } from '../../components/listings/ListingCard';
 import { List } from '../../components/lists/List';
 import { useShortlist } from '../../hooks/shortlist';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useAddDistance } from '../../hooks/useSearchPoint';
 
 const describeShortlist = (listingCount) =>
@@ -11,6 +12,7 @@ const describeShortlist = (listingCount) =>
 
 export const ShortlistScreen = ({ navigation }) => {
   const shortlistQuery = useShortlist();
+  useRefetchOnFocus('shortlist');
   const addDistance = useAddDistance();
   const listings = shortlistQuery.data?.items.map(addDistance);
   return (

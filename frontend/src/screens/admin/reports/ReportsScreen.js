@@ -7,6 +7,7 @@ import { FilterChips } from '../../../components/ui';
 import { useConfirm } from '../../../context/DialogContext';
 import { useToast } from '../../../context/ToastContext';
 import { useReports, useResolveReport } from '../../../hooks/moderation';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { ReportCard } from './ReportCard';
 import { RESOLUTIONS } from './resolutions';
 
@@ -33,6 +34,7 @@ export const ReportsScreen = ({ navigation }) => {
   const [status, setStatus] = useState('open');
   const [selectedReport, setSelectedReport] = useState(null);
   const reportsQuery = useReports(status);
+  useRefetchOnFocus('reports');
   const resolveReport = useResolveReport();
   const confirmAction = useConfirm();
   const { showToast, showError } = useToast();

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Screen } from '../../../components/layout';
 import { List } from '../../../components/lists/List';
 import { Avatar, Card, Column, FilterChips, Icon, Row, Text } from '../../../components/ui';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useVerificationQueue } from '../../../hooks/verification';
 import { RequestStatusBadge } from './RequestStatusBadge';
 
@@ -55,6 +56,7 @@ const RequestCard = ({ request, onPress }) => (
 export const VerificationQueueScreen = ({ navigation }) => {
   const [status, setStatus] = useState('pending');
   const queueQuery = useVerificationQueue(status);
+  useRefetchOnFocus('verification');
   return (
     <Screen title="Verification">
       <FilterChips options={STATUS_OPTIONS} value={status} onChange={setStatus} />
