@@ -13,8 +13,12 @@ const useOpenSignedInRoute = (name, reason) => {
       : requestSignIn({ reason, nextRoute: { name, params } });
 };
 
-/** Returns `openEnquiry({listingId, searchSummary})`. */
-export const useOpenEnquiry = () => useOpenSignedInRoute('Enquiry', 'Sign in to send your enquiry');
+/** Returns `openEnquiry(listingId, searchSummary)`. */
+export const useOpenEnquiry = () => {
+  const openRoute = useOpenSignedInRoute('Enquiry', 'Sign in to send your enquiry');
+  return (listingId, searchSummary) =>
+    openRoute({ listingId, ...(searchSummary && { searchSummary }) });
+};
 
 /** Returns `openReport({targetType, targetId})`. */
 export const useOpenReport = () => useOpenSignedInRoute('Report', 'Sign in to send a report');

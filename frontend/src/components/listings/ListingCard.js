@@ -41,7 +41,7 @@ const VerifiedIcon = () => (
   </Row>
 );
 
-const CompareCheckbox = ({ listing }) => {
+const CompareCheckbox = ({ listing, searchSummary }) => {
   const { isCompared, toggleCompared } = useComparison();
   const isChecked = isCompared(listing.id);
   const color = isChecked ? 'primary' : 'muted';
@@ -50,7 +50,7 @@ const CompareCheckbox = ({ listing }) => {
       role="checkbox"
       aria-checked={isChecked}
       aria-label={`Compare ${listing.name}`}
-      onPress={() => toggleCompared(listing)}
+      onPress={() => toggleCompared(listing, searchSummary)}
       style={styles.checkbox}
     >
       <Icon name={isChecked ? 'checkbox' : 'square-outline'} color={color} />
@@ -126,7 +126,7 @@ export const ListingCard = ({ listing, searchSummary, isCompact, style }) => {
       <Divider />
       <Row justify="space-between" gap="xs" style={styles.footer}>
         <FeeFrom listing={listing} />
-        <CompareCheckbox listing={listing} />
+        <CompareCheckbox listing={listing} searchSummary={searchSummary} />
       </Row>
       <ShortlistCheckbox listing={listing} />
     </Card>

@@ -44,13 +44,14 @@ const ColumnHeader = ({ listing }) => {
 };
 
 const Comparison = ({ listings }) => {
+  const { comparedListings } = useComparison();
   const openEnquiry = useOpenEnquiry();
-  const renderEnquireButton = ({ id, name }) => (
+  const renderEnquireButton = ({ id, name }, index) => (
     <Button
       title="Enquire"
       aria-label={`Enquire at ${name}`}
       size="small"
-      onPress={() => openEnquiry({ listingId: id })}
+      onPress={() => openEnquiry(id, comparedListings[index].searchSummary)}
     />
   );
   return (

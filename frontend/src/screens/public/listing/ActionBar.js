@@ -35,15 +35,13 @@ export const ActionBar = ({ listing, searchSummary }) => {
         icon="git-compare"
         checkedColor="primary"
         isChecked={isCompared(listing.id)}
-        onPress={() => toggleCompared(listing)}
+        onPress={() => toggleCompared(listing, searchSummary)}
       />
       <Button
         title="Enquire"
         icon="chatbubble-outline"
         fill
-        onPress={() =>
-          openEnquiry({ listingId: listing.id, ...(searchSummary && { searchSummary }) })
-        }
+        onPress={() => openEnquiry(listing.id, searchSummary)}
       />
     </Row>
   );
