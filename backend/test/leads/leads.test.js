@@ -282,6 +282,14 @@ test('a listing names an open lead to its learner alone', async () => {
   assert.equal((await (await createLearner(backend)).get(path)).openLead, null);
 });
 
+test('a listing still names a closed lead to its learner alone', async () => {
+  const { provider, learner, listing, lead } = await createThread(backend);
+  await changeLead(provider, lead, { status: 'lost' });
+  const path = `/listings/${listing.id}/enquiry`;
+  assert.equal((await learner.get(path)).latestLeadId, lead.id);
+  assert.equal((await (await createLearner(backend)).get(path)).latestLeadId, null);
+});
+
 test('after a provider’s deletion, the learner keeps only their own half of the thread', async () => {
   const { provider, learner, lead } = await createThread(backend);
   await sendMessage(provider, lead, 'Yes');

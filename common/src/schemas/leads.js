@@ -115,4 +115,5 @@ export const listingEnquirySchema = z.object({
   openLead: leadSchema
     .pick({ id: true, sharePhone: true, studentName: true, preferredTime: true })
     .nullable(),
+  latestLeadId: idSchema.nullable(),
 });

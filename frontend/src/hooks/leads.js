@@ -20,7 +20,10 @@ export const useListingEnquiryQuery = (listingId) =>
 /** Both values are null until they are known, and when the listing has none. Works for guests. */
 export const useListingEnquiry = (listingId) => {
   const { data } = useListingEnquiryQuery(listingId);
-  return { openLeadId: data?.openLead?.id ?? null, replyTimeLabel: data?.replyTimeLabel ?? null };
+  return {
+    leadId: data?.openLead?.id ?? data?.latestLeadId ?? null,
+    replyTimeLabel: data?.replyTimeLabel ?? null,
+  };
 };
 
 const getLeadsOptions = (filters) => ({

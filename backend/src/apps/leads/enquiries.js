@@ -51,7 +51,7 @@ export const sendEnquiry = async (context, user, enquiry) => {
   return lead.id;
 };
 
-/** Returns a published listing's reply time, and the open lead of `user`, who may be null. */
+/** Returns a published listing's reply time, and the open and latest leads of `user`, if any. */
 export const getListingEnquiry = async (context, user, listingId) => {
   const { db, clock } = context;
   await getPublishedListing(context, listingId);
@@ -60,9 +60,12 @@ export const getListingEnquiry = async (context, user, listingId) => {
     unansweredCutoff: new Date(clock.now() - MAX_REPLY_DELAY_MS),
     limit: REPLY_TIME_SAMPLE_SIZE,
   });
-  const openLead = user && (await queries.findOpenLead(db, { listingId, learnerId: user.id }));
+  const pair = user && { listingId, learnerId: user.id };
+  const openLead = pair && (await queries.findOpenLead(db, pair));
+  const latestLeadId = pair && (await queries.findLatestLeadId(db, pair));
   return {
     replyTimeLabel: describeReplyTime(delays.map(({ delayMs }) => delayMs)),
     openLead: openLead ?? null,
+    latestLeadId: latestLeadId ?? null,
   };
 };

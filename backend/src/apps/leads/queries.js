@@ -28,6 +28,9 @@ export const findOpenLead = (db, { listingId, learnerId }) =>
     .whereIn('l.status', OPEN_LEAD_STATUSES)
     .first();
 
+export const findLatestLeadId = async (db, pair) =>
+  (await db('leads').where(pair).orderBy('lastMessageAt', 'desc').first('id'))?.id;
+
 export const lockOpenLead = (db, pair) => findOpenLead(db, pair).forNoKeyUpdate('l');
 
 export const insertLead = (db, lead) => db('leads').insert(lead);

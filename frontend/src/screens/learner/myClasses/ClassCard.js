@@ -39,6 +39,8 @@ const describeSchedule = ({ hasEnded, leftAt, nextClass, days, start, end }, tod
   return `Next: ${day}, ${formatTimeRange(nextClass.start, nextClass.end)}`;
 };
 
+const CardAction = (props) => <Button variant="text" size="small" {...props} />;
+
 export const ClassCard = ({ enrolment }) => {
   const navigation = useNavigation();
   const { enrolmentId, batchName, listingId, listingName, category, hasEnded } = enrolment;
@@ -68,16 +70,19 @@ export const ClassCard = ({ enrolment }) => {
         <AttendanceProgress totals={enrolment} />
       </Touchable>
       <Divider />
-      <Row gap={null}>
-        <Button fill variant="text" size="small" title="Calendar" onPress={openCalendar} />
+      <Row wrap gap={null} justify="space-around">
+        <CardAction title="Calendar" onPress={openCalendar} />
         {enrolment.listingPublished && (
-          <Button
-            fill
-            variant="text"
-            size="small"
-            title="Write a review"
-            onPress={() => navigation.navigate('ReviewEditor', { listingId })}
-          />
+          <>
+            <CardAction
+              title="Teacher"
+              onPress={() => navigation.navigate('ListingDetail', { listingId })}
+            />
+            <CardAction
+              title="Review"
+              onPress={() => navigation.navigate('ReviewEditor', { listingId })}
+            />
+          </>
         )}
       </Row>
     </Card>

@@ -40,7 +40,7 @@ const DetailFrame = ({ listing, query, isOwner, footer, bottomBar, children }) =
 
 const LearnerDetail = ({ listing, query, searchSummary }) => {
   const navigation = useNavigation();
-  const { openLeadId, replyTimeLabel } = useListingEnquiry(listing.id);
+  const { leadId, replyTimeLabel } = useListingEnquiry(listing.id);
   const addDistance = useAddDistance();
   useRecordListingView(listing.id);
   return (
@@ -50,13 +50,13 @@ const LearnerDetail = ({ listing, query, searchSummary }) => {
       footer={<ActionBar listing={listing} searchSummary={searchSummary} />}
       bottomBar={<CompareBar />}
     >
-      {openLeadId && (
+      {leadId && (
         <RowGroup>
           <ListRow
             icon="chatbubbles-outline"
             title="You’ve enquired here"
             subtitle="Open the conversation"
-            onPress={() => navigation.navigate('Thread', { leadId: openLeadId }, { pop: true })}
+            onPress={() => navigation.navigate('Thread', { leadId }, { pop: true })}
           />
         </RowGroup>
       )}
