@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { MINUTE_MS } from '@chalklane/common/durations';
+import { createFee, createFeeParties } from '../../../test/factories/fees.js';
 import {
   createLead,
   createParties,
@@ -42,6 +43,13 @@ test('a heartbeat is answered', async () => {
   const connection = await openSocket(backend.url, await createLearner(backend));
   connection.socket.send(JSON.stringify({ type: 'ping' }));
   assert.deepEqual(await connection.waitForEvent('pong'), { type: 'pong' });
+});
+
+test('fee:changed reaches the learner of a new due', async () => {
+  const { provider, learner, enrolment } = await createFeeParties(backend);
+  const connection = await openSocket(backend.url, learner);
+  await createFee(provider, enrolment);
+  assert.deepEqual(await connection.waitForEvent('fee:changed'), { type: 'fee:changed' });
 });
 
 test('lead:new reaches the provider with the id alone', async () => {

@@ -32,6 +32,7 @@ const STALE_KEYS_BY_EVENT = {
   'lead:new': () => [leadKeys.all, ['dashboard']],
   // Rosters read a learner's phone through the lead.
   'lead:changed': () => [leadKeys.all, ['dashboard'], ['batches'], ['students']],
+  'fee:changed': () => [['fees']],
   'notification:new': ({ kinds }) => [notificationKeys.all, ...listRootKeys(kinds)],
   'notification:read': () => [notificationKeys.all],
   'connection:ready': () => [leadKeys.all, notificationKeys.all],

@@ -3,9 +3,9 @@ import { createSocketTicket } from '../api/realtime';
 
 /**
  * @typedef {object} RealtimeEvent
- * @property {'message:new' | 'message:read' | 'lead:new' | 'lead:changed' | 'notification:new' |
- *   'notification:read' | 'connection:ready'} type `connection:ready` follows every connect; events
- *   from before it may have been missed
+ * @property {'message:new' | 'message:read' | 'lead:new' | 'lead:changed' | 'fee:changed' |
+ *   'notification:new' | 'notification:read' | 'connection:ready'} type `connection:ready` follows
+ *   every connect; events from before it may have been missed
  * @property {string} [leadId]
  * @property {string[]} [kinds] the kinds of the new notifications
  *

@@ -51,7 +51,7 @@ export const lockEnrolmentListings = (db, ownerId, enrolmentIds) =>
   queryRows(
     db,
     `select e.id as enrolment_id, e.student_id, e.batch_id, b.listing_id, l.currency, l.time_zone,
-       lower(s.name) as sort_name
+       lower(s.name) as sort_name, s.learner_id
      from enrolments e join students s on s.id = e.student_id
      join batches b on b.id = e.batch_id join listings l on l.id = b.listing_id
      where e.id = any(:enrolmentIds) and l.owner_id = :ownerId

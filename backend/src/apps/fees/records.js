@@ -7,6 +7,7 @@ import {
 } from '@chalklane/common/fees/record';
 import { getToday, getUtcOffsetMinutes } from '../../platform/clock.js';
 import { ConflictError, requireFound } from '../../platform/errors.js';
+import { publishEvent } from '../../platform/events.js';
 import { notifyOfPayment } from './paymentNotices.js';
 import * as queries from './queries.js';
 
@@ -51,6 +52,12 @@ export const lockOwnedFee = async (context, user, id) => {
   return getFee(context, user, id);
 };
 
+/** Refreshes the open apps of the learners of `records`, each with a nullable `learnerId`. */
+const publishFeeChange = (context, records) => {
+  const learnerIds = new Set(records.map(({ learnerId }) => learnerId).filter(Boolean));
+  return publishEvent(context, [...learnerIds], 'fee:changed');
+};
+
 /** Creates a record on the same terms for each of `dues`. A due that already exists is kept. */
 export const createFees = async (context, user, { dues, currency, ...terms }) => {
   const { db } = context;
@@ -64,6 +71,7 @@ export const createFees = async (context, user, { dues, currency, ...terms }) =>
   });
 
   const { rowCount } = await queries.insertFees(db, fees);
+  await publishFeeChange(context, enrolments);
   if (rowCount === fees.length) return;
   const feeIds = dues.map(({ id }) => id);
   const storedFees = await queries.listFeeEnrolments(db, feeIds);
@@ -100,6 +108,7 @@ export const changeFee = async (context, user, id, change) => {
   const { db } = context;
   const fee = await lockOwnedFee(context, user, id);
   const changedFee = applyChangeOrRefuse(context, fee, change);
+  await publishFeeChange(context, [fee]);
   if (!changedFee) {
     await queries.deleteFee(db, id);
     return;
