@@ -37,7 +37,7 @@ export const ReportScreen = ({ navigation, route }) => {
       />
       <Notice
         icon="lock-closed-outline"
-        title="They won’t know who reported it"
+        title="We won’t tell them who reported it"
         message={
           targetType === 'message'
             ? 'Our staff will see this one message, never the rest of your conversation.'
