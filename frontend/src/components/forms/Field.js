@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Text } from '../ui';
 
 /** A control's label above it, and its error or hint below it. */
@@ -14,7 +15,7 @@ export const Field = ({ label, isOptional, hint, error, counter, children }) => 
         )}
       </Text>
       {counter && (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.counter}>
           {counter}
         </Text>
       )}
@@ -35,3 +36,5 @@ export const Field = ({ label, isOptional, hint, error, counter, children }) => 
     )}
   </Column>
 );
+
+const styles = StyleSheet.create({ counter: { flexShrink: 0 } });
