@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_CONTEXT } from './test/support/browser.js';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   globalSetup: './test/support/webApp.js',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: true,
   reporter: 'list',
   use: {

@@ -20,7 +20,10 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
 ];
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+const AXE_OPTIONS = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+  resultTypes: ['violations'],
+};
 
 const test = baseTest.extend({
   backend: [
@@ -55,12 +58,10 @@ const listOverflowingElements = () => {
     .map((element) => element.textContent || element.outerHTML);
 };
 
-const listAxeViolations = async (axeBuilder) => {
-  const { violations } = await axeBuilder.setLegacyMode().analyze();
-  return violations.flatMap(({ id, nodes }) =>
+const describeViolations = ({ violations }) =>
+  violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );
-};
 
 /** Chromium's own line for a refused request is not an error of the app. */
 const listConsoleErrors = async (page) =>
@@ -96,10 +97,15 @@ const checkScreen = async (page, name) => {
     await expect.poll(() => page.evaluate(listOverflowingElements), { timeout: 5000 }).toEqual([]);
   }
   await page.setViewportSize(VIEWPORTS[0]);
-  expect(await listAxeViolations(new AxeBuilder({ page }).withTags(WCAG_TAGS))).toEqual([]);
+  const axeBuilder = new AxeBuilder({ page }).options(AXE_OPTIONS).setLegacyMode();
+  expect(describeViolations(await axeBuilder.analyze())).toEqual([]);
   await page.emulateMedia({ colorScheme: 'dark' });
   await waitForIdleScreen(page);
-  expect(await listAxeViolations(new AxeBuilder({ page }).withRules('color-contrast'))).toEqual([]);
+  const darkResults = await page.evaluate((options) => window.axe.run(options), {
+    ...AXE_OPTIONS,
+    runOnly: ['color-contrast'],
+  });
+  expect(describeViolations(darkResults)).toEqual([]);
   expect(await listConsoleErrors(page)).toEqual([]);
 };
 
