@@ -10,7 +10,6 @@ import {
   createPartiesWithFee,
   payFee,
 } from '../../../test/factories/fees.js';
-import { exportPersonalData } from '../../src/apps/fees/personalData.js';
 import { setUpBackend } from '../setUpBackend.js';
 
 const backend = await setUpBackend();
@@ -146,8 +145,7 @@ test('a ledger that is streamed in several parts holds every matching record', a
 test('the data export gives each party their own records', async () => {
   const { provider, learner, batch } = await createPartiesWithFee(backend);
   await createFee(provider, await enrolStudent(provider, batch));
-  const countExportedFees = async ({ user }) =>
-    (await exportPersonalData(backend.context, user)).feeRecords.length;
+  const countExportedFees = async (client) => (await client.get('/me/export')).feeRecords.length;
   assert.deepEqual([await countExportedFees(provider), await countExportedFees(learner)], [2, 1]);
 });
 

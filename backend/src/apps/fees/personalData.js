@@ -11,16 +11,19 @@ import { toFees } from './records.js';
 // The schema removes the columns that the API does not return.
 const toExportedFee = (fee) => feeSchema.parse(fee);
 
+async function* iterateExportedFees(context, listings) {
+  for await (const fees of iterateFeePages(context, listings, {})) yield fees.map(toExportedFee);
+}
+
 export const exportPersonalData = async (context, user) => {
   if (user.role !== 'provider') {
     const rows = await listQueries.listLearnerFees(context.db, user.id, FEE_STATUSES);
     return { feeRecords: toFees(context, rows).map(toExportedFee) };
   }
-  const feeRecords = [];
-  for await (const fees of iterateFeePages(context, await listOwnedListings(context, user), {})) {
-    feeRecords.push(...fees.map(toExportedFee));
-  }
-  return { feeRecords, monthlyFees: await listMonthlyFees(context, user) };
+  return {
+    feeRecords: iterateExportedFees(context, await listOwnedListings(context, user)),
+    monthlyFees: await listMonthlyFees(context, user),
+  };
 };
 
 export const countPersonalData = async ({ db }, user) => {
