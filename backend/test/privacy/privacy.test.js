@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { afterEach, test } from 'node:test';
+import { MINUTE_MS } from '@chalklane/common/durations';
 import {
   createAllRecords,
   PRIVATE_TEXTS,
   PUBLIC_TEXTS,
 } from '../../../test/factories/allRecords.js';
+import { enrolLearner } from '../../../test/factories/batches.js';
+import { createFee, payFee } from '../../../test/factories/fees.js';
 import { createLearner, getSignInCode } from '../../../test/factories/users.js';
 import { queryRows } from '../../src/platform/database.js';
 import { setUpBackend } from '../setUpBackend.js';
@@ -91,6 +94,52 @@ for (const [role, listTraces] of Object.entries(TRACES)) {
 test('a learner’s export leaves out the provider’s private note', async () => {
   const { learner } = await createAllRecords(backend);
   assert.ok(!JSON.stringify(await learner.get('/me/export')).includes(PRIVATE_TEXTS.leadNote));
+});
+
+test('a withdrawn phone number is in none of the provider’s exports and reminders', async () => {
+  const { learner, provider, lead, batch, enrolment, today } = await createAllRecords(backend);
+  await createFee(provider, enrolment, { dueDate: '2020-01-05' });
+  await learner.patch(`/leads/${lead.id}`, { sharePhone: false });
+  const registerPath = `/batches/${batch.id}/register.csv?from=${today}&to=${today}`;
+  for (const path of [
+    '/me/export',
+    '/rosters',
+    '/fees',
+    '/fees/reminders',
+    '/fees/ledger.csv',
+    registerPath,
+  ]) {
+    assert.ok(!JSON.stringify(await provider.get(path)).includes(PRIVATE_TEXTS.learnerPhone), path);
+  }
+});
+
+test('a disconnected account cannot open the student’s calendar, fee or receipt', async () => {
+  const { learner, provider, student, enrolment, fee, payment } = await createAllRecords(backend);
+  const paths = [
+    `/enrolments/${enrolment.id}/attendance?month=2027-01`,
+    `/fees/${fee.id}`,
+    `/payments/${payment.id}/receipt.pdf`,
+  ];
+  const listStatuses = () =>
+    Promise.all(paths.map(async (path) => (await learner.request('GET', path)).status));
+  assert.deepEqual(await listStatuses(), [200, 200, 200]);
+  await provider.delete(`/students/${student.id}/learner`);
+  assert.deepEqual(await listStatuses(), [404, 404, 404]);
+});
+
+test('a disconnect removes that student’s absences and fees from the feed, and no sibling’s', async () => {
+  const { learner, provider, batch, student } = await createAllRecords(backend);
+  const sibling = await enrolLearner(provider, batch, learner);
+  const siblingFee = await payFee(provider, await createFee(provider, sibling));
+  await backend.advanceTime(10 * MINUTE_MS);
+  await backend.runDueJobs();
+  const listFeedPaths = async () =>
+    (await learner.get('/notifications')).items
+      .filter(({ kind }) => ['absence', 'fee'].includes(kind))
+      .map(({ path }) => path);
+  assert.equal((await listFeedPaths()).length, 3);
+  await provider.delete(`/students/${student.id}/learner`);
+  assert.deepEqual(await listFeedPaths(), [`/fees/${siblingFee.id}`]);
 });
 
 test('the provider keeps a deleted learner’s register and fees, unlinked', async () => {

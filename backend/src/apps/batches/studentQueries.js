@@ -66,6 +66,16 @@ export const listStudentsByPhones = (db, listingId, phones) =>
 export const listLinkedStudents = (db, listingId, learnerId) =>
   db('students').where({ listingId, learnerId }).orderBy(['createdAt', 'id']);
 
+/** Lists the deep-link `path` of each enrolment and fee record of a student. */
+export const listRecordPaths = (db, studentId) =>
+  queryRows(
+    db,
+    `select '/enrolments/' || id as path from enrolments where student_id = :studentId
+     union all
+     select '/fees/' || id from fee_records where student_id = :studentId`,
+    { studentId },
+  );
+
 export const insertStudents = (db, students) => db('students').insert(students).returning('*');
 
 export const updateStudent = (db, id, changes) =>

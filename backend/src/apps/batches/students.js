@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { requireFound, ValidationError } from '../../platform/errors.js';
 import { buildPage, decodeCursor } from '../../platform/pagination.js';
 import { listOwnedListings } from '../listings/service.js';
+import { deleteNotifications } from '../notifications/service.js';
 import { lockRosters } from './batches.js';
 import * as queries from './studentQueries.js';
 
@@ -59,6 +60,9 @@ export const updateStudent = async (context, user, id, { name, phone }) => {
 /** Ends the linked account's access to the student, and the provider's use of its shared phone. */
 export const unlinkStudent = async (context, user, id) => {
   await lockRosters(context, user);
-  await getOwnedStudent(context, user, id);
+  const { learnerId } = await getOwnedStudent(context, user, id);
+  if (!learnerId) return;
   await queries.updateStudent(context.db, id, { learnerId: null, leadId: null });
+  const paths = (await queries.listRecordPaths(context.db, id)).map(({ path }) => path);
+  await deleteNotifications(context, learnerId, { kinds: ['absence', 'fee'], paths });
 };

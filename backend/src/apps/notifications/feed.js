@@ -50,5 +50,11 @@ export const markNotificationRead = async (context, user, id) => {
   await markNotificationsRead(context, user, { id });
 };
 
+/** Deletes the entries of `userId` that have one of `filter.kinds` and one of `filter.paths`. */
+export const deleteNotifications = async (context, userId, filter) => {
+  const deletedCount = await queries.deleteNotifications(context.db, userId, filter);
+  if (deletedCount > 0) await publishEvent(context, [userId], 'notification:read');
+};
+
 export const deleteExpiredNotifications = ({ db, clock }) =>
   queries.deleteNotificationsBefore(db, new Date(clock.now() - RETENTION_MS));

@@ -39,6 +39,14 @@ export const countUnreadNotifications = async (db, userId) => {
 export const markNotificationsRead = (db, filter, readAt) =>
   db('notifications').where(filter).whereNull('readAt').update({ readAt });
 
+/** An entry's path is compared without its query string. */
+export const deleteNotifications = (db, userId, { kinds, paths }) =>
+  db('notifications')
+    .where({ userId })
+    .whereIn('kind', kinds)
+    .whereRaw('split_part(path, ?, 1) = any(?)', ['?', paths])
+    .delete();
+
 export const deleteNotificationsBefore = (db, cutoff) =>
   db('notifications').where('createdAt', '<', cutoff).delete();
 

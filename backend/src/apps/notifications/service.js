@@ -3,6 +3,7 @@ export {
   countUnreadNotifications,
   createNotifications,
   deleteExpiredNotifications,
+  deleteNotifications,
   listNotifications,
   markNotificationRead,
   markNotificationsRead,
