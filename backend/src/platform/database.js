@@ -66,6 +66,9 @@ export const queryRows = async (db, sql, bindings = {}) => (await db.raw(sql, bi
 /** Runs raw SQL with `:name` bindings and returns its first row, or undefined. */
 export const queryRow = async (db, sql, bindings) => (await queryRows(db, sql, bindings))[0];
 
+/** Counts the rows that the knex `query` matches. */
+export const countRows = async (query) => (await query.count().first()).count;
+
 /** Blocks until the transaction `db` holds the lock named `key`. Commit or rollback releases it. */
 export const acquireLock = (db, key) =>
   db.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [key]);

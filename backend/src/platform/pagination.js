@@ -27,6 +27,12 @@ export const buildPage = (rows, getSortKey, pageSize = PAGE_SIZE) => {
   };
 };
 
+/** Builds the reply of a list that is always returned whole. */
+export const buildSinglePage = (items) => ({ items, nextCursor: null });
+
+/** Text inside a cursor, which `guardInput` cannot see. */
+export const textKeySchema = z.string().refine((text) => !text.includes('\0'));
+
 export const timestampKeySchema = z.tuple([timestampSchema, idSchema]);
 
 /**

@@ -11,7 +11,9 @@ import {
 import { createLearner } from '../../../test/factories/users.js';
 import { setUpBackend } from '../setUpBackend.js';
 
-const backend = await setUpBackend();
+const ANDROID_STORE_URL = 'https://store.test/chalklane';
+
+const backend = await setUpBackend({ variables: { ANDROID_STORE_URL } });
 
 const WRONG_CODE = 'ZZZZ2222';
 
@@ -146,6 +148,11 @@ test('a linked student can be invited again only after a disconnect', async () =
 test('the invite page links to the app', async () => {
   const { invite } = await createInvitedStudent();
   assert.match(await backend.guest.get(invite.url), new RegExp(`chalklane://join/${invite.code}`));
+});
+
+test('the invite page links to the configured store alone', async () => {
+  const page = await backend.guest.get(`/join/${WRONG_CODE}`);
+  assert.deepEqual(page.match(/(?<=class="button secondary" href=")[^"]*/g), [ANDROID_STORE_URL]);
 });
 
 test('the invite page is the same for a live code and a wrong one', async () => {

@@ -23,8 +23,6 @@ export const registerQuerySchema = z.object({ batchId: idSchema, date: dateSchem
 
 export const monthQuerySchema = z.object({ month: monthSchema });
 
-export const listingScopeQuerySchema = z.object({ listingId: idSchema.optional() });
-
 export const registerChangesSchema = registerQuerySchema.extend({
   marks: z
     .array(

@@ -3,8 +3,6 @@ import { attendanceSummarySchema } from './attendance.js';
 import { feeTotalsSchema } from './fees.js';
 import { idSchema } from './fields.js';
 
-export const dashboardQuerySchema = z.object({ listingId: idSchema.optional() });
-
 const followUpSchema = z.object({
   id: idSchema,
   learnerName: z.string(),

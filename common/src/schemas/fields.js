@@ -68,6 +68,9 @@ export const emailSchema = z
   .max(254)
   .regex(z.regexes.email, 'Enter an e-mail address, such as name@example.com');
 
+/** Narrows a provider's list to one listing. Without `listingId` it covers all of them. */
+export const listingScopeQuerySchema = z.object({ listingId: idSchema.optional() });
+
 export const pageQuerySchema = z.object({ cursor: z.string().max(500).optional() });
 
 /** The reply of every list route. */

@@ -1,6 +1,6 @@
 import { DEFAULT_COUNTRY } from '@chalklane/common/phone';
-import { createPhoneSchema } from '@chalklane/common/schemas/phone';
-import { ConflictError, ValidationError } from '../../platform/errors.js';
+import { ConflictError } from '../../platform/errors.js';
+import { parsePhoneField } from '../../platform/phones.js';
 import { findNearestPlace } from '../places/service.js';
 import { getOwnedUploads, getThumbnailUrl } from '../uploads/service.js';
 import * as queries from './queries.js';
@@ -30,21 +30,14 @@ const buildHomeColumns = async (context, { homeLat, homeLng, homeLabel }) => {
   return { homeLat, homeLng, homeLabel: homeLabel || place.label, homeCountry: place.country };
 };
 
-const parsePhone = (text, country) => {
-  const result = createPhoneSchema(country ?? DEFAULT_COUNTRY)
-    .optional()
-    .safeParse(text);
-  if (!result.success) throw new ValidationError({ phone: result.error.issues[0].message });
-  return result.data;
-};
-
 /** Stores the properties of `changes` that are not undefined. */
 export const updateProfile = async (context, user, changes) => {
   const { role, name, photoId, pushEnabled } = changes;
   if (role) await chooseRole(context, user, role);
   if (photoId) await getOwnedUploads(context, user, [photoId], 'photo');
   const homeColumns = await buildHomeColumns(context, changes);
-  const phone = parsePhone(changes.phone, homeColumns.homeCountry ?? user.homeCountry);
+  const country = homeColumns.homeCountry ?? user.homeCountry ?? DEFAULT_COUNTRY;
+  const phone = parsePhoneField('phone', changes.phone, country);
   await queries.updateUser(context.db, user.id, {
     name,
     photoId,

@@ -6,6 +6,7 @@ import {
 } from '@chalklane/common/schemas/accounts';
 import { createPageSchema } from '@chalklane/common/schemas/fields';
 import { z } from 'zod';
+import { buildSinglePage } from '../../platform/pagination.js';
 import * as accounts from './service.js';
 
 const parameterSchema = z.string().max(2000).optional();
@@ -30,10 +31,8 @@ export const socialRoutes = [
     summary: 'The social providers that this server is configured for',
     isPublic: true,
     response: createPageSchema(socialProviderParamsSchema),
-    respond: (context) => ({
-      items: accounts.listConfiguredProviders(context).map((provider) => ({ provider })),
-      nextCursor: null,
-    }),
+    respond: (context) =>
+      buildSinglePage(accounts.listConfiguredProviders(context).map((provider) => ({ provider }))),
   },
   {
     method: 'GET',

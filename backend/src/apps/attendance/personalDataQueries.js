@@ -1,4 +1,4 @@
-const selectOwnedListingIds = (db, ownerId) => db('listings').where({ ownerId }).select('id');
+import { selectOwnedListingIds } from '../../platform/ownership.js';
 
 const selectWithNames = (db, table) =>
   db(`${table} as a`)

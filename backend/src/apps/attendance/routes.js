@@ -2,23 +2,21 @@ import * as schemas from '@chalklane/common/schemas/attendance';
 import {
   createPageSchema,
   idParamsSchema,
+  listingScopeQuerySchema,
   pageQuerySchema,
 } from '@chalklane/common/schemas/fields';
 import { sendAttachment } from '../../platform/documents/attachment.js';
+import { buildSinglePage } from '../../platform/pagination.js';
 import * as attendance from './service.js';
 
 // 500 marks with the longest notes exceed the server's default limit.
 const MAX_REGISTER_BYTES = 1024 * 1024;
 
-const roles = ['provider'];
-
-const toSinglePage = async (items) => ({ items: await items, nextCursor: null });
-
 const createExportRoute = ({ extension, query, exportRegister }) => ({
   method: 'GET',
   url: `/batches/:id/register.${extension}`,
   summary: `A batch’s register as ${extension.toUpperCase()}`,
-  roles,
+  roles: ['provider'],
   params: idParamsSchema,
   query,
   respond: async (context, { user, params, query: range }, { reply }) =>
@@ -34,39 +32,39 @@ export const routes = [
     method: 'GET',
     url: '/attendance',
     summary: 'A batch’s roster on one day, with its marks',
-    roles,
+    roles: ['provider'],
     query: schemas.registerQuerySchema,
     response: schemas.registerSchema,
-    respond: (context, { user, query }) =>
-      toSinglePage(attendance.listRegister(context, user, query)),
+    respond: async (context, { user, query }) =>
+      buildSinglePage(await attendance.listRegister(context, user, query)),
   },
   {
     method: 'PUT',
     url: '/attendance',
     summary: 'Overwrite or clear the listed marks of one day',
-    roles,
+    roles: ['provider'],
     body: schemas.registerChangesSchema,
     bodyLimit: MAX_REGISTER_BYTES,
     response: schemas.registerSchema,
     write: (context, { user, body }) => attendance.saveRegister(context, user, body),
-    respond: (context, { user, body }) =>
-      toSinglePage(attendance.listRegister(context, user, body)),
+    respond: async (context, { user, body }) =>
+      buildSinglePage(await attendance.listRegister(context, user, body)),
   },
   {
     method: 'GET',
     url: '/attendance/changes',
     summary: 'The corrections to one day’s register, newest first',
-    roles,
+    roles: ['provider'],
     query: schemas.registerQuerySchema,
     response: createPageSchema(schemas.markChangeSchema),
-    respond: (context, { user, query }) =>
-      toSinglePage(attendance.listRegisterChanges(context, user, query)),
+    respond: async (context, { user, query }) =>
+      buildSinglePage(await attendance.listRegisterChanges(context, user, query)),
   },
   {
     method: 'GET',
     url: '/attendance/months',
     summary: 'One month of every unarchived batch, for use offline',
-    roles,
+    roles: ['provider'],
     query: schemas.monthQuerySchema.extend(pageQuerySchema.shape),
     response: createPageSchema(schemas.batchMonthSchema),
     respond: (context, { user, query }) => attendance.listBatchMonths(context, user, query),
@@ -75,7 +73,7 @@ export const routes = [
     method: 'GET',
     url: '/batches/:id/attendance',
     summary: 'A batch’s schedule, roster and marks in one month',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     query: schemas.monthQuerySchema,
     response: schemas.batchMonthSchema,
@@ -107,8 +105,8 @@ export const routes = [
     method: 'GET',
     url: '/attendance/insights',
     summary: 'Registers not taken, students under the threshold, and runs of absences',
-    roles,
-    query: schemas.listingScopeQuerySchema,
+    roles: ['provider'],
+    query: listingScopeQuerySchema,
     response: schemas.insightsSchema,
     respond: (context, { user, query }) => attendance.getInsights(context, user, query.listingId),
   },
@@ -116,17 +114,17 @@ export const routes = [
     method: 'GET',
     url: '/attendance/trends',
     summary: 'Each batch’s percentage in the last six months',
-    roles,
-    query: schemas.listingScopeQuerySchema,
+    roles: ['provider'],
+    query: listingScopeQuerySchema,
     response: createPageSchema(schemas.batchTrendSchema),
-    respond: (context, { user, query }) =>
-      toSinglePage(attendance.listBatchTrends(context, user, query.listingId)),
+    respond: async (context, { user, query }) =>
+      buildSinglePage(await attendance.listBatchTrends(context, user, query.listingId)),
   },
   {
     method: 'PUT',
     url: '/attendance/settings',
     summary: 'Set the percentage under which a student is listed',
-    roles,
+    roles: ['provider'],
     body: schemas.attendanceSettingsSchema,
     write: (context, { user, body }) =>
       attendance.setThreshold(context, user, body.thresholdPercent),
@@ -135,17 +133,17 @@ export const routes = [
     method: 'GET',
     url: '/listings/:id/holidays',
     summary: 'A listing’s holidays, latest first',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     response: createPageSchema(schemas.calendarEntrySchema),
-    respond: (context, { user, params }) =>
-      toSinglePage(attendance.listHolidays(context, user, params.id)),
+    respond: async (context, { user, params }) =>
+      buildSinglePage(await attendance.listHolidays(context, user, params.id)),
   },
   {
     method: 'POST',
     url: '/calendar-entries',
     summary: 'Add a holiday, a student’s leave, a cancellation or an extra class',
-    roles,
+    roles: ['provider'],
     body: schemas.newCalendarEntrySchema,
     status: 201,
     response: schemas.calendarEntrySchema,
@@ -157,7 +155,7 @@ export const routes = [
     method: 'DELETE',
     url: '/calendar-entries/:id',
     summary: 'Remove a holiday, a leave, a cancellation or an extra class',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     write: (context, { user, params }) => attendance.deleteCalendarEntry(context, user, params.id),
   },
@@ -167,7 +165,8 @@ export const routes = [
     summary: 'The enrolments of the learner’s children',
     roles: ['learner'],
     response: createPageSchema(schemas.myClassSchema),
-    respond: (context, { user }) => toSinglePage(attendance.listMyClasses(context, user)),
+    respond: async (context, { user }) =>
+      buildSinglePage(await attendance.listMyClasses(context, user)),
   },
   {
     method: 'GET',

@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from '../../platform/database.js';
+import { countRows, queryRow, queryRows } from '../../platform/database.js';
 
 const ACTIVE_COUNT = `(select count(*) from enrolments e
   where e.batch_id = b.id and e.status = 'active') as active_count`;
@@ -21,8 +21,7 @@ export const listBatches = (db, listingIds) =>
     { listingIds },
   );
 
-export const countBatches = async (db, listingId) =>
-  (await db('batches').where({ listingId }).count().first()).count;
+export const countBatches = (db, listingId) => countRows(db('batches').where({ listingId }));
 
 export const insertBatch = async (db, batch) =>
   (await db('batches').insert(batch).returning('id'))[0].id;

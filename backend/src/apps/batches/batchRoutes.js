@@ -1,28 +1,28 @@
 import { batchChangesSchema, batchSchema, newBatchSchema } from '@chalklane/common/schemas/batches';
-import { createPageSchema, idParamsSchema, idSchema } from '@chalklane/common/schemas/fields';
-import { z } from 'zod';
+import {
+  createPageSchema,
+  idParamsSchema,
+  listingScopeQuerySchema,
+} from '@chalklane/common/schemas/fields';
+import { buildSinglePage } from '../../platform/pagination.js';
 import { createBatch, getOwnedBatch, listBatches, updateBatch } from './batches.js';
-
-const roles = ['provider'];
 
 export const batchRoutes = [
   {
     method: 'GET',
     url: '/batches',
     summary: 'All batches of the signed-in provider, archived ones last',
-    roles,
-    query: z.object({ listingId: idSchema.optional() }),
+    roles: ['provider'],
+    query: listingScopeQuerySchema,
     response: createPageSchema(batchSchema),
-    respond: async (context, { user, query }) => ({
-      items: await listBatches(context, user, query.listingId),
-      nextCursor: null,
-    }),
+    respond: async (context, { user, query }) =>
+      buildSinglePage(await listBatches(context, user, query.listingId)),
   },
   {
     method: 'POST',
     url: '/batches',
     summary: 'Create a batch',
-    roles,
+    roles: ['provider'],
     body: newBatchSchema,
     response: batchSchema,
     status: 201,
@@ -33,7 +33,7 @@ export const batchRoutes = [
     method: 'GET',
     url: '/batches/:id',
     summary: 'One batch',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     response: batchSchema,
     respond: (context, { user, params }) => getOwnedBatch(context, user, params.id),
@@ -42,7 +42,7 @@ export const batchRoutes = [
     method: 'PATCH',
     url: '/batches/:id',
     summary: 'Edit, archive or restore a batch',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     body: batchChangesSchema,
     response: batchSchema,

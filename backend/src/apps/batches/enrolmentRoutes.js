@@ -13,6 +13,7 @@ import {
   pageQuerySchema,
 } from '@chalklane/common/schemas/fields';
 import { z } from 'zod';
+import { buildSinglePage } from '../../platform/pagination.js';
 import {
   countUncoveredMarks,
   deleteEnrolment,
@@ -23,12 +24,10 @@ import {
 import { convertLead } from './leadConversion.js';
 import { getRosterEntry, listRoster, listRosters } from './rosters.js';
 
-const roles = ['provider'];
-
 /** The parts that every route which starts an enrolment shares. */
 const enrolmentCreation = {
   method: 'POST',
-  roles,
+  roles: ['provider'],
   params: idParamsSchema,
   response: enrolmentSchema,
   status: 201,
@@ -40,19 +39,17 @@ export const enrolmentRoutes = [
     method: 'GET',
     url: '/batches/:id/enrolments',
     summary: 'A batch’s whole roster by name, with the students who left',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     response: createPageSchema(enrolmentSchema),
-    respond: async (context, { user, params }) => ({
-      items: await listRoster(context, user, params.id),
-      nextCursor: null,
-    }),
+    respond: async (context, { user, params }) =>
+      buildSinglePage(await listRoster(context, user, params.id)),
   },
   {
     method: 'GET',
     url: '/rosters',
     summary: 'The rosters of all batches, for offline use',
-    roles,
+    roles: ['provider'],
     query: pageQuerySchema,
     response: createPageSchema(
       z.object({ batchId: idSchema, enrolments: z.array(enrolmentSchema) }),
@@ -84,7 +81,7 @@ export const enrolmentRoutes = [
     method: 'PATCH',
     url: '/enrolments/:id',
     summary: 'Change an enrolment’s dates, end it or reopen it',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     body: enrolmentChangesSchema,
     response: enrolmentSchema,
@@ -95,7 +92,7 @@ export const enrolmentRoutes = [
     method: 'GET',
     url: '/enrolments/:id/marks-outside',
     summary: 'Count an enrolment’s marks before `joinedAt` or after `leftAt`',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     query: z.object({ joinedAt: dateSchema, leftAt: dateSchema.optional() }),
     response: z.object({ markCount: z.int() }),
@@ -107,7 +104,7 @@ export const enrolmentRoutes = [
     method: 'DELETE',
     url: '/enrolments/:id',
     summary: 'Remove an enrolment that has no marks and no fees',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     write: (context, { user, params }) => deleteEnrolment(context, user, params.id),
   },

@@ -2,12 +2,13 @@ import { formatDateWithYear, shiftDate } from '@chalklane/common/dates';
 import { getLatestLeavingDate } from '@chalklane/common/batches';
 import { getToday } from '../../platform/clock.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../platform/errors.js';
+import { parsePhoneField } from '../../platform/phones.js';
 import { clearMarksOutside, countMarksOutside } from '../attendance/service.js';
 import { assertFreeSeat, getOwnedBatch, lockRosters } from './batches.js';
 import * as queries from './enrolmentQueries.js';
 import { getOwnedEnrolment } from './rosters.js';
 import { deleteStudentWithoutEnrolments } from './studentQueries.js';
-import { findOrCreateStudent, getOwnedStudent, parsePhoneField } from './students.js';
+import { findOrCreateStudent, getOwnedStudent } from './students.js';
 
 const listEnrolmentsInBatch = async ({ db }, studentId, batchId) =>
   (await queries.listStudentEnrolments(db, studentId)).filter(
@@ -48,7 +49,7 @@ export const enrolStudent = async (context, user, batchId, fields) => {
     : await findOrCreateStudent(context, {
         listingId: batch.listingId,
         name: fields.studentName,
-        phone: parsePhoneField('studentPhone', fields.studentPhone, batch.country),
+        phone: parsePhoneField('studentPhone', fields.studentPhone ?? null, batch.country),
       });
   if (student.listingId !== batch.listingId) throw new NotFoundError();
   return startEnrolment(context, batch, student, fields.joinedAt);

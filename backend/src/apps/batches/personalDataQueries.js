@@ -1,10 +1,11 @@
 import { queryRow, queryRows } from '../../platform/database.js';
+import { selectOwnedListingIds } from '../../platform/ownership.js';
 import { SHARED_PHONE_JOIN, VISIBLE_PHONE } from './studentQueries.js';
 
-const selectListingIds = (db, ownerId) => db('listings').where({ ownerId }).select('id');
-
 export const listOwnedBatches = (db, ownerId) =>
-  db('batches').whereIn('listingId', selectListingIds(db, ownerId)).orderBy(['createdAt', 'id']);
+  db('batches')
+    .whereIn('listingId', selectOwnedListingIds(db, ownerId))
+    .orderBy(['createdAt', 'id']);
 
 /** Lists the enrolments in a provider's batches, or those of a learner's children. */
 export const listEnrolments = (db, user) =>
@@ -47,6 +48,6 @@ export const listEnrolledLearners = (db, ownerId) =>
 
 export const deleteOwnedRecords = async (db, ownerId) => {
   for (const table of ['batches', 'students']) {
-    await db(table).whereIn('listingId', selectListingIds(db, ownerId)).delete();
+    await db(table).whereIn('listingId', selectOwnedListingIds(db, ownerId)).delete();
   }
 };

@@ -8,14 +8,12 @@ import {
 import { getStudentDetails } from './studentDetails.js';
 import { listStudents, unlinkStudent, updateStudent } from './students.js';
 
-const roles = ['provider'];
-
 export const studentRoutes = [
   {
     method: 'GET',
     url: '/students',
     summary: 'The provider’s students by name; `q` searches names and phone numbers',
-    roles,
+    roles: ['provider'],
     query: studentQuerySchema,
     response: createPageSchema(studentSummarySchema),
     respond: (context, { user, query }) => listStudents(context, user, query),
@@ -24,7 +22,7 @@ export const studentRoutes = [
     method: 'GET',
     url: '/students/:id',
     summary: 'One student, with all enrolments',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     response: studentSchema,
     respond: (context, { user, params }) => getStudentDetails(context, user, params.id),
@@ -33,7 +31,7 @@ export const studentRoutes = [
     method: 'PATCH',
     url: '/students/:id',
     summary: 'Edit a student’s name or phone number',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     body: studentChangesSchema,
     response: studentSchema,
@@ -44,7 +42,7 @@ export const studentRoutes = [
     method: 'DELETE',
     url: '/students/:id/learner',
     summary: 'Disconnect the learner’s account from a student',
-    roles,
+    roles: ['provider'],
     params: idParamsSchema,
     write: (context, { user, params }) => unlinkStudent(context, user, params.id),
   },

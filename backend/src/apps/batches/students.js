@@ -1,9 +1,9 @@
 import { getNameKey, parseStudentSearch } from '@chalklane/common/batches';
 import { idSchema } from '@chalklane/common/schemas/fields';
-import { createPhoneSchema } from '@chalklane/common/schemas/phone';
 import { z } from 'zod';
-import { requireFound, ValidationError } from '../../platform/errors.js';
-import { buildPage, decodeCursor } from '../../platform/pagination.js';
+import { requireFound } from '../../platform/errors.js';
+import { buildPage, decodeCursor, textKeySchema } from '../../platform/pagination.js';
+import { parsePhoneField } from '../../platform/phones.js';
 import { listOwnedListings } from '../listings/service.js';
 import { deleteNotifications } from '../notifications/service.js';
 import { lockRosters } from './batches.js';
@@ -11,14 +11,7 @@ import * as queries from './studentQueries.js';
 
 const STUDENT_PAGE_SIZE = 50;
 
-const cursorKeySchema = z.tuple([z.string().refine((name) => !name.includes('\0')), idSchema]);
-
-/** Converts the typed `text` of the request field `fieldName` to E.164, or to null if it is empty. */
-export const parsePhoneField = (fieldName, text, country) => {
-  const { data: phone, error } = createPhoneSchema(country).safeParse(text ?? null);
-  if (error) throw new ValidationError({ [fieldName]: error.issues[0].message });
-  return phone;
-};
+const cursorKeySchema = z.tuple([textKeySchema, idSchema]);
 
 export const getOwnedStudent = async ({ db }, user, id) =>
   requireFound(await queries.findOwnedStudent(db, user.id, id));
@@ -53,7 +46,7 @@ export const updateStudent = async (context, user, id, { name, phone }) => {
   const { country } = await getOwnedStudent(context, user, id);
   await queries.updateStudent(context.db, id, {
     name,
-    phone: phone === undefined ? undefined : parsePhoneField('phone', phone, country),
+    phone: parsePhoneField('phone', phone, country),
   });
 };
 

@@ -1,4 +1,5 @@
-import { dashboardQuerySchema, dashboardSchema } from '@chalklane/common/schemas/dashboard';
+import { dashboardSchema } from '@chalklane/common/schemas/dashboard';
+import { listingScopeQuerySchema } from '@chalklane/common/schemas/fields';
 import { getDashboard } from './service.js';
 
 export const routes = [
@@ -7,7 +8,7 @@ export const routes = [
     url: '/dashboard',
     summary: 'Everything on a provider’s Dashboard, for one listing or all',
     roles: ['provider'],
-    query: dashboardQuerySchema,
+    query: listingScopeQuerySchema,
     response: dashboardSchema,
     respond: (context, { user, query }) => getDashboard(context, user, query.listingId),
   },

@@ -1,7 +1,7 @@
 import { listStatuses } from '@chalklane/common/fees/lists';
 import { dateSchema, idSchema } from '@chalklane/common/schemas/fields';
 import { z } from 'zod';
-import { buildPage, decodeCursor, PAGE_SIZE } from '../../platform/pagination.js';
+import { buildPage, decodeCursor, PAGE_SIZE, textKeySchema } from '../../platform/pagination.js';
 import { listOwnedListings } from '../listings/service.js';
 import * as listQueries from './listQueries.js';
 import { toFees } from './records.js';
@@ -9,8 +9,7 @@ import { getFeeTotals } from './totals.js';
 
 const EXPORT_PAGE_SIZE = 2000;
 
-const sortNameSchema = z.string().refine((name) => !name.includes('\0'));
-const feeKeySchema = z.tuple([dateSchema, sortNameSchema, idSchema]);
+const feeKeySchema = z.tuple([dateSchema, textKeySchema, idSchema]);
 const learnerFeeKeySchema = z.tuple([dateSchema, idSchema]);
 const paymentKeySchema = z.tuple([dateSchema, z.int()]);
 

@@ -1,4 +1,5 @@
-import { queryRow, queryRows } from '../../platform/database.js';
+import { countRows, queryRow, queryRows } from '../../platform/database.js';
+import { selectOwnedListingIds } from '../../platform/ownership.js';
 
 /** Joins the record `f` to its student `s`, batch `b` and listing `l`. */
 export const FEE_JOINS = `
@@ -141,10 +142,5 @@ export const markOverdue = (db, timeZone, today) =>
     { timeZone, today },
   );
 
-export const countOwnedFees = async (db, ownerId) => {
-  const { count } = await db('feeRecords')
-    .whereIn('listingId', db('listings').select('id').where({ ownerId }))
-    .count()
-    .first();
-  return count;
-};
+export const countOwnedFees = (db, ownerId) =>
+  countRows(db('feeRecords').whereIn('listingId', selectOwnedListingIds(db, ownerId)));

@@ -23,17 +23,15 @@ import {
   pageQuerySchema,
 } from '@chalklane/common/schemas/fields';
 import { sendAttachment } from '../../platform/documents/attachment.js';
+import { buildSinglePage } from '../../platform/pagination.js';
 import * as fees from './service.js';
-
-const PROVIDER_ONLY = ['provider'];
-const PROVIDER_OR_LEARNER = ['provider', 'learner'];
 
 const respondWithFee = (context, { user, params }) => fees.getFee(context, user, params.id);
 
 /** Completes `route`, whose body is a FeeChange of `type`. */
 const createChangeRoute = (type, route) => ({
   method: 'POST',
-  roles: PROVIDER_ONLY,
+  roles: ['provider'],
   params: idParamsSchema,
   response: feeSchema,
   write: (context, { user, params, body }) =>
@@ -47,7 +45,7 @@ const recordRoutes = [
     method: 'POST',
     url: '/fees',
     summary: 'Create a due for one student',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     body: newFeeSchema,
     response: feeSchema,
     status: 201,
@@ -58,7 +56,7 @@ const recordRoutes = [
     method: 'POST',
     url: '/fees/bulk',
     summary: 'Create the same due for several students, all or none',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     body: newFeesSchema,
     response: newFeesSchema.pick({ dues: true }),
     status: 201,
@@ -69,7 +67,7 @@ const recordRoutes = [
     method: 'GET',
     url: '/fees/:id',
     summary: 'A fee record, for its provider or its learner',
-    roles: PROVIDER_OR_LEARNER,
+    roles: ['provider', 'learner'],
     params: idParamsSchema,
     response: feeSchema,
     respond: respondWithFee,
@@ -104,7 +102,7 @@ const recordRoutes = [
     method: 'DELETE',
     url: '/fees/:id',
     summary: 'Remove a due that has no payment',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     params: idParamsSchema,
     write: (context, { user, params }) =>
       fees.changeFee(context, user, params.id, { type: 'remove' }),
@@ -116,7 +114,7 @@ const listRoutes = [
     method: 'GET',
     url: '/fees',
     summary: 'The fee records of the signed-in provider, with totals for each listing',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     query: feeListQuerySchema,
     response: feePageSchema,
     respond: (context, { user, query }) => fees.listFees(context, user, query),
@@ -146,7 +144,7 @@ const documentRoutes = [
     method: 'GET',
     url: '/fees/ledger.csv',
     summary: 'The fee records that match the filters, as CSV',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     query: feeFiltersSchema,
     respond: async (context, { user, query }, { reply }) =>
       sendAttachment(reply, 'fee-ledger.csv', await fees.streamLedger(context, user, query)),
@@ -155,7 +153,7 @@ const documentRoutes = [
     method: 'GET',
     url: '/payments/:id/receipt.pdf',
     summary: 'The receipt of a payment, for its provider or its learner',
-    roles: PROVIDER_OR_LEARNER,
+    roles: ['provider', 'learner'],
     params: idParamsSchema,
     async respond(context, { user, params }, { reply }) {
       const { fileName, bytes } = await fees.buildReceipt(context, user, params.id);
@@ -169,7 +167,7 @@ const reminderRoutes = [
     method: 'POST',
     url: '/fees/:id/reminder',
     summary: 'Remind the learner of one fee, at most once a day',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     params: idParamsSchema,
     response: feeSchema,
     write: (context, { user, params }) => fees.sendReminder(context, user, params.id),
@@ -179,7 +177,7 @@ const reminderRoutes = [
     method: 'GET',
     url: '/fees/reminders',
     summary: 'How many overdue fees can be reminded today',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     query: feeScopeSchema,
     response: reminderSummarySchema,
     respond: (context, { user, query }) => fees.getReminderSummary(context, user, query),
@@ -188,7 +186,7 @@ const reminderRoutes = [
     method: 'POST',
     url: '/fees/reminders',
     summary: 'Remind the learners of all overdue fees that had no reminder today',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     body: feeScopeSchema,
     response: reminderSummarySchema,
     write: (context, { user, body }) => fees.sendOverdueReminders(context, user, body),
@@ -201,18 +199,16 @@ const monthlyFeeRoutes = [
     method: 'GET',
     url: '/monthly-fees',
     summary: 'The monthly fees of all batches of the signed-in provider',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     response: createPageSchema(monthlyFeeSchema),
-    respond: async (context, { user }) => ({
-      items: await fees.listMonthlyFees(context, user),
-      nextCursor: null,
-    }),
+    respond: async (context, { user }) =>
+      buildSinglePage(await fees.listMonthlyFees(context, user)),
   },
   {
     method: 'PUT',
     url: '/batches/:id/monthly-fee',
     summary: 'Set the monthly fee of a batch, and raise this month’s missing dues',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     params: idParamsSchema,
     body: monthlyFeeSettingsSchema,
     write: (context, { user, params, body }) => fees.setMonthlyFee(context, user, params.id, body),
@@ -221,7 +217,7 @@ const monthlyFeeRoutes = [
     method: 'DELETE',
     url: '/batches/:id/monthly-fee',
     summary: 'Stop raising the monthly dues of a batch',
-    roles: PROVIDER_ONLY,
+    roles: ['provider'],
     params: idParamsSchema,
     write: (context, { user, params }) => fees.stopMonthlyFee(context, user, params.id),
   },

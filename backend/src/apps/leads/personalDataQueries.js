@@ -1,3 +1,5 @@
+import { countRows } from '../../platform/database.js';
+import { selectOwnedListingIds } from '../../platform/ownership.js';
 import { filterByParty, selectLeads } from './queries.js';
 
 export const listLeads = (db, userId) =>
@@ -9,13 +11,11 @@ export const listLeads = (db, userId) =>
 export const listMessages = (db, leadIds) =>
   db('messages').whereRaw('lead_id = any(?)', [leadIds]).orderBy(['leadId', 'sentAt']);
 
-export const countLearnerLeads = async (db, learnerId) =>
-  (await db('leads').where({ learnerId }).count().first()).count;
+export const countLearnerLeads = (db, learnerId) => countRows(db('leads').where({ learnerId }));
 
-export const countSentMessages = async (db, senderId) =>
-  (await db('messages').where({ senderId }).count().first()).count;
+export const countSentMessages = (db, senderId) => countRows(db('messages').where({ senderId }));
 
 export const clearProviderFields = (db, ownerId) =>
   db('leads')
-    .whereIn('listingId', db('listings').where({ ownerId }).select('id'))
+    .whereIn('listingId', selectOwnedListingIds(db, ownerId))
     .update({ note: '', followUpDate: null, sharePhone: false, learnerUnreadCount: 0 });

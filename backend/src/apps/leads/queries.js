@@ -1,5 +1,6 @@
 import { OPEN_LEAD_STATUSES } from '@chalklane/common/leads/status';
-import { queryRows } from '../../platform/database.js';
+import { countRows, queryRows } from '../../platform/database.js';
+import { selectOwnedListingIds } from '../../platform/ownership.js';
 
 /** Leads with the ids and names of both parties. `providerId` is null after that account's deletion. */
 export const selectLeads = (db) =>
@@ -38,9 +39,7 @@ export const insertLead = (db, lead) => db('leads').insert(lead);
 export const updateLead = (db, id, changes) => db('leads').where({ id }).update(changes);
 
 const selectLeadsBetween = (db, { learnerId, providerId }) =>
-  db('leads')
-    .where({ learnerId })
-    .whereIn('listingId', db('listings').where({ ownerId: providerId }).select('id'));
+  db('leads').where({ learnerId }).whereIn('listingId', selectOwnedListingIds(db, providerId));
 
 export const stopSharingPhone = (db, parties, updatedAt) =>
   selectLeadsBetween(db, parties)
@@ -62,13 +61,8 @@ export const insertBlock = (db, block) => db('blocks').insert(block).onConflict(
 
 export const deleteBlock = (db, block) => db('blocks').where(block).delete();
 
-export const countNewLeads = async (db, listingIds) => {
-  const [{ count }] = await db('leads')
-    .whereIn('listingId', listingIds)
-    .where({ status: 'new' })
-    .count();
-  return count;
-};
+export const countNewLeads = (db, listingIds) =>
+  countRows(db('leads').whereIn('listingId', listingIds).where({ status: 'new' }));
 
 /** `todays[i]` is the current date of the listing `listingIds[i]`. */
 export const listDueFollowUps = (db, { listingIds, todays, limit }) =>

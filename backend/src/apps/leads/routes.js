@@ -17,8 +17,6 @@ import { z } from 'zod';
 import { renderPage } from '../../platform/pages/renderPage.js';
 import * as leads from './service.js';
 
-const PARTY_ROLES = ['learner', 'provider'];
-
 export const routes = [
   {
     method: 'POST',
@@ -35,7 +33,7 @@ export const routes = [
     method: 'GET',
     url: '/leads',
     summary: 'The user’s leads, most recent message first',
-    roles: PARTY_ROLES,
+    roles: ['learner', 'provider'],
     query: leadsQuerySchema,
     response: leadPageSchema,
     respond: (context, { user, query }) => leads.listLeads(context, user, query),
@@ -44,7 +42,7 @@ export const routes = [
     method: 'GET',
     url: '/leads/:id',
     summary: 'One lead, for its learner or the owner of its listing',
-    roles: PARTY_ROLES,
+    roles: ['learner', 'provider'],
     params: idParamsSchema,
     response: leadSchema,
     respond: (context, { user, params }) => leads.getLead(context, user, params.id),
@@ -53,7 +51,7 @@ export const routes = [
     method: 'PATCH',
     url: '/leads/:id',
     summary: 'Change the status, note or follow-up date (provider), or sharePhone (learner)',
-    roles: PARTY_ROLES,
+    roles: ['learner', 'provider'],
     params: idParamsSchema,
     body: leadChangesSchema,
     response: leadSchema,
@@ -64,7 +62,7 @@ export const routes = [
     method: 'GET',
     url: '/leads/:id/messages',
     summary: 'A thread’s messages, oldest first unless order is desc; since is an exclusive sentAt',
-    roles: PARTY_ROLES,
+    roles: ['learner', 'provider'],
     params: idParamsSchema,
     query: messagesQuerySchema,
     response: messagePageSchema,
@@ -75,7 +73,7 @@ export const routes = [
     method: 'POST',
     url: '/leads/:id/messages',
     summary: 'Send a message; the provider’s reply marks a new lead as contacted',
-    roles: PARTY_ROLES,
+    roles: ['learner', 'provider'],
     params: idParamsSchema,
     body: newMessageSchema,
     status: 201,
@@ -87,7 +85,7 @@ export const routes = [
     method: 'POST',
     url: '/leads/:id/read',
     summary: 'Mark the received messages up to a sentAt as read',
-    roles: PARTY_ROLES,
+    roles: ['learner', 'provider'],
     params: idParamsSchema,
     body: readReceiptSchema,
     write: (context, { user, params, body }) =>
@@ -97,7 +95,7 @@ export const routes = [
     method: 'PUT',
     url: '/leads/:id/block',
     summary: 'Block the other party of a thread',
-    roles: PARTY_ROLES,
+    roles: ['learner', 'provider'],
     params: idParamsSchema,
     response: leadSchema,
     write: (context, { user, params }) => leads.blockOtherParty(context, user, params.id),
@@ -107,7 +105,7 @@ export const routes = [
     method: 'DELETE',
     url: '/leads/:id/block',
     summary: 'Unblock the other party of a thread',
-    roles: PARTY_ROLES,
+    roles: ['learner', 'provider'],
     params: idParamsSchema,
     response: leadSchema,
     write: (context, { user, params }) => leads.unblockOtherParty(context, user, params.id),

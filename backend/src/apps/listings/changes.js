@@ -1,8 +1,8 @@
 /** Turns a request's changes into the columns and children to store. It writes nothing. */
 import { fillFeeTitles, getLowestFee } from '@chalklane/common/listings/feePlans';
 import { getPublicPoint, isAddressPrivateByDefault } from '@chalklane/common/listings/privacy';
-import { createPhoneSchema } from '@chalklane/common/schemas/phone';
-import { ConflictError, ValidationError } from '../../platform/errors.js';
+import { ConflictError } from '../../platform/errors.js';
+import { parsePhoneField } from '../../platform/phones.js';
 import { hasFeeRecords } from '../fees/service.js';
 import { resolveLocation } from './location.js';
 import { getStatus } from './status.js';
@@ -35,12 +35,6 @@ const resolveCurrency = async (context, listing, changes, currency) => {
   throw new ConflictError('currency_locked', message, { fields: { currency: message } });
 };
 
-const parseContactPhone = (text, country) => {
-  const { data, error } = createPhoneSchema(country).safeParse(text ?? '');
-  if (error) throw new ValidationError({ contactPhone: error.issues[0].message });
-  return data;
-};
-
 /** `listing` is the stored row with its children. A child that is undefined stays as it is. */
 export const resolveChanges = async (context, listing, changes) => {
   const { timings, feePlans, offerings, photos, published, locationApproximate, ...fields } =
@@ -58,7 +52,7 @@ export const resolveChanges = async (context, listing, changes) => {
       ...getPublicPoint({ lat: pinLat, lng: pinLng }, presets.addressPrivate),
       ...getLowestFee(feePlans ?? listing.feePlans),
       ...('contactPhone' in changes && {
-        contactPhone: parseContactPhone(changes.contactPhone, country),
+        contactPhone: parsePhoneField('contactPhone', changes.contactPhone, country),
       }),
       currency: await resolveCurrency(context, listing, changes, presets.currency),
       subcategories: subjects.subcategories,

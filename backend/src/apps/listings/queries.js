@@ -1,3 +1,5 @@
+import { countRows } from '../../platform/database.js';
+
 // One statement reads a listing with its children, so a reader never sees half of a save.
 const CHILD_COLUMNS = `
   (select coalesce(json_agg(json_build_object('id', id, 'listingId', listing_id,
@@ -43,8 +45,7 @@ export const deleteListing = (db, id) => db('listings').where({ id }).delete();
 /** The row lock also blocks new batches until the transaction ends. */
 export const lockAndCountBatches = async (db, listingId) => {
   await findListing(db, { id: listingId }).forUpdate();
-  const { count } = await db('batches').where({ listingId }).count().first();
-  return count;
+  return countRows(db('batches').where({ listingId }));
 };
 
 const replaceRows = async (db, table, listingId, rows) => {

@@ -17,6 +17,7 @@ import {
   ownListingSchema,
   ownListingSummarySchema,
 } from '@chalklane/common/schemas/listings';
+import { buildSinglePage } from '../../platform/pagination.js';
 import * as listings from './service.js';
 
 /** What the routes that answer with the owner's view of a listing have in common. */
@@ -60,10 +61,8 @@ export const routes = [
     summary: 'All listings of the signed-in provider',
     roles: ['provider'],
     response: createPageSchema(ownListingSummarySchema),
-    respond: async (context, { user }) => ({
-      items: await listings.listOwnerReplies(context, user),
-      nextCursor: null,
-    }),
+    respond: async (context, { user }) =>
+      buildSinglePage(await listings.listOwnerReplies(context, user)),
   },
   {
     ...OWNER_ROUTE,

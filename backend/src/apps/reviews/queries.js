@@ -1,3 +1,4 @@
+import { selectOwnedListingIds } from '../../platform/ownership.js';
 import { fetchPageByTimestamp } from '../../platform/pagination.js';
 
 const selectReviews = (db) =>
@@ -56,9 +57,7 @@ export const hasBan = async (db, learnerId, listingId) =>
   Boolean(await db('reviewBans').where({ learnerId, listingId }).first());
 
 const selectOwnerReplies = (db, ownerId) =>
-  db('reviews')
-    .whereIn('listingId', db('listings').where({ ownerId }).select('id'))
-    .whereNotNull('reply');
+  db('reviews').whereIn('listingId', selectOwnedListingIds(db, ownerId)).whereNotNull('reply');
 
 export const listOwnerReplies = (db, ownerId) =>
   selectOwnerReplies(db, ownerId)

@@ -1,3 +1,5 @@
+import { countRows } from '../../platform/database.js';
+
 const selectEntries = (db, userId) =>
   db('shortlists as s').join('listings as l', 'l.id', 's.listingId').where({ userId });
 
@@ -7,8 +9,8 @@ export const listEntries = (db, userId) =>
     .orderByRaw('s.added_at desc, s.listing_id')
     .select('s.*', 'l.name as listingName', 'l.published');
 
-export const countPublishedEntries = async (db, userId) =>
-  (await selectEntries(db, userId).where('l.published', true).count().first()).count;
+export const countPublishedEntries = (db, userId) =>
+  countRows(selectEntries(db, userId).where('l.published', true));
 
 /** @returns {Promise<boolean>} false if the listing was shortlisted already */
 export const insertEntry = async (db, entry) =>

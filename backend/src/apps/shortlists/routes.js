@@ -1,26 +1,23 @@
 import { idParamsSchema } from '@chalklane/common/schemas/fields';
 import { shortlistSchema } from '@chalklane/common/schemas/shortlists';
+import { buildSinglePage } from '../../platform/pagination.js';
 import * as shortlists from './service.js';
-
-const roles = ['learner'];
 
 export const routes = [
   {
     method: 'GET',
     url: '/shortlist',
     summary: 'The learner’s shortlisted listings, newest first, in one page',
-    roles,
+    roles: ['learner'],
     response: shortlistSchema,
-    respond: async (context, { user }) => ({
-      items: await shortlists.listShortlist(context, user),
-      nextCursor: null,
-    }),
+    respond: async (context, { user }) =>
+      buildSinglePage(await shortlists.listShortlist(context, user)),
   },
   {
     method: 'PUT',
     url: '/shortlist/:id',
     summary: 'Add a published listing to the shortlist',
-    roles,
+    roles: ['learner'],
     params: idParamsSchema,
     write: (context, { user, params }) => shortlists.addToShortlist(context, user, params.id),
   },
@@ -28,7 +25,7 @@ export const routes = [
     method: 'DELETE',
     url: '/shortlist/:id',
     summary: 'Remove a listing from the shortlist',
-    roles,
+    roles: ['learner'],
     params: idParamsSchema,
     write: (context, { user, params }) => shortlists.removeFromShortlist(context, user, params.id),
   },

@@ -1,4 +1,5 @@
-import { queryRow } from '../../platform/database.js';
+import { countRows, queryRow } from '../../platform/database.js';
+import { selectOwnedListingIds } from '../../platform/ownership.js';
 import { fetchPageByTimestamp } from '../../platform/pagination.js';
 
 /** Returns the audience's `recipientCount`, its `linkedCount` and its distinct `learnerIds`. */
@@ -17,8 +18,8 @@ export const getAudience = (db, { listingId, batchId }) =>
     { listingId, batchId: batchId ?? null },
   );
 
-export const countUpdatesSentOn = async (db, listingId, sentOn) =>
-  (await db('updates').where({ listingId, sentOn }).count().first()).count;
+export const countUpdatesSentOn = (db, listingId, sentOn) =>
+  countRows(db('updates').where({ listingId, sentOn }));
 
 export const insertUpdate = async (db, update, learnerIds) => {
   const [{ id }] = await db('updates').insert(update).returning('id');
@@ -56,8 +57,8 @@ export const fetchSentPage = (db, listingIds, cursor) =>
 export const fetchReceivedPage = (db, learnerId, cursor) =>
   fetchNewestFirst(listReceivedUpdates(db, learnerId), cursor);
 
-export const countUnreadUpdates = async (db, learnerId) =>
-  (await db('updateRecipients').where({ learnerId, readAt: null }).count().first()).count;
+export const countUnreadUpdates = (db, learnerId) =>
+  countRows(db('updateRecipients').where({ learnerId, readAt: null }));
 
 /** Locks the updates in id order, so that learners who read the same ones cannot deadlock. */
 export const markUpdatesRead = (db, learnerId, ids, now) =>
@@ -83,9 +84,8 @@ export const listUnreadLearnerIds = async (db, updateId) =>
   );
 
 const selectOwnedUpdates = (db, ownerId) =>
-  db('updates').whereIn('listingId', db('listings').where({ ownerId }).select('id'));
+  db('updates').whereIn('listingId', selectOwnedListingIds(db, ownerId));
 
-export const countOwnedUpdates = async (db, ownerId) =>
-  (await selectOwnedUpdates(db, ownerId).count().first()).count;
+export const countOwnedUpdates = (db, ownerId) => countRows(selectOwnedUpdates(db, ownerId));
 
 export const deleteOwnedUpdates = (db, ownerId) => selectOwnedUpdates(db, ownerId).delete();

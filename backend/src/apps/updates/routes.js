@@ -1,4 +1,8 @@
-import { createPageSchema, idSchema, pageQuerySchema } from '@chalklane/common/schemas/fields';
+import {
+  createPageSchema,
+  listingScopeQuerySchema,
+  pageQuerySchema,
+} from '@chalklane/common/schemas/fields';
 import {
   audienceQuerySchema,
   audienceSchema,
@@ -36,7 +40,7 @@ export const routes = [
     url: '/updates',
     summary: 'The provider’s sent updates, newest first',
     roles: ['provider'],
-    query: pageQuerySchema.extend({ listingId: idSchema.optional() }),
+    query: pageQuerySchema.extend(listingScopeQuerySchema.shape),
     response: createPageSchema(sentUpdateSchema),
     respond: (context, { user, query }) => updates.listSentUpdates(context, user, query),
   },

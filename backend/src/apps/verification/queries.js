@@ -1,3 +1,4 @@
+import { selectOwnedListingIds } from '../../platform/ownership.js';
 import { fetchPageByTimestamp } from '../../platform/pagination.js';
 
 const buildDocumentsSql = (requestAlias) => `(
@@ -76,8 +77,6 @@ export const replaceDocuments = async (db, requestId, documents) => {
     })),
   );
 };
-
-const selectOwnedListingIds = (db, ownerId) => db('listings').select('id').where({ ownerId });
 
 export const listOwnerRequests = (db, ownerId) =>
   selectRequests(db).whereIn('listingId', selectOwnedListingIds(db, ownerId)).orderBy('sequence');
