@@ -56,6 +56,18 @@ test('a record becomes overdue at its own listing’s midnight', async () => {
   assert.deepEqual(await listStatusesAt('2027-01-11T08:00:00Z'), Array(3).fill('overdue'));
 });
 
+test('a change of the listing’s time zone decides at once what is overdue', async () => {
+  setKolkataDate('2027-01-11');
+  const { provider, listing, enrolment } = await createFeeParties(backend);
+  const fee = await createFee(provider, enrolment, { dueDate: '2027-01-10' });
+  const getStatusIn = async (timeZone) => {
+    await provider.patch(`/listings/${listing.id}`, { timeZone });
+    return getFeeStatus(provider, fee);
+  };
+  assert.equal(await getStatusIn('Europe/London'), 'due');
+  assert.equal(await getStatusIn('Asia/Kolkata'), 'overdue');
+});
+
 test('concurrent overdue runs after downtime mark every unpaid record and no paid one', async () => {
   setKolkataDate('2027-01-03');
   const { provider, enrolment } = await createFeeParties(backend);

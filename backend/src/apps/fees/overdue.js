@@ -14,3 +14,7 @@ export const markOverdueFees = async (context) => {
     await queries.markOverdue(context.db, timeZone, getToday(context, timeZone));
   }
 };
+
+/** Call it after the listing's time zone changes, which can move its date back as well as forward. */
+export const recomputeOverdueFees = (context, { id, timeZone }) =>
+  queries.updateUnpaidStatuses(context.db, id, getToday(context, timeZone));

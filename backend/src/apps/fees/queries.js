@@ -142,5 +142,13 @@ export const markOverdue = (db, timeZone, today) =>
     { timeZone, today },
   );
 
+export const updateUnpaidStatuses = (db, listingId, today) =>
+  db.raw(
+    `update fee_records set status = case when due_date < :today then 'overdue' else 'due' end
+     where listing_id = :listingId
+       and (status = 'due' and due_date < :today or status = 'overdue' and due_date >= :today)`,
+    { listingId, today },
+  );
+
 export const countOwnedFees = (db, ownerId) =>
   countRows(db('feeRecords').whereIn('listingId', selectOwnedListingIds(db, ownerId)));

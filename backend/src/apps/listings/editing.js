@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { listingChangesSchema } from '@chalklane/common/schemas/listings';
 import { ConflictError, requireFound } from '../../platform/errors.js';
+import { recomputeOverdueFees } from '../fees/service.js';
 import { flagAbusiveText } from '../moderation/service.js';
 import { getOwnedUploads } from '../uploads/service.js';
 import { handleListingEdit } from '../verification/service.js';
@@ -50,6 +51,7 @@ export const updateListing = async (context, user, id, changes) => {
   await queries.replaceChildren(context.db, id, children);
   await updateAndIndex(context, { id }, columns);
   await handleListingEdit(context, before, after);
+  if (after.timeZone !== before.timeZone) await recomputeOverdueFees(context, after);
   if (after.published) await moderateTexts(context, after);
 };
 
