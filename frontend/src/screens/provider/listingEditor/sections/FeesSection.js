@@ -24,7 +24,7 @@ export const FeesSection = ({ form, fields: { currency }, listing }) => {
   } = useFieldArray({ control: form.control, name: 'feePlans' });
   const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
   const isCurrencyLocked = listing?.currencyLocked;
-  const currencyName = CURRENCIES.find(({ code }) => code === currency).name;
+  const currencyName = CURRENCIES.find(({ code }) => code === currency)?.name ?? currency;
   return (
     <>
       <RepeatedCards
