@@ -7,7 +7,7 @@ import { FormSheet, TextField, useSchemaForm } from '../../components/forms';
 import { QueryView, Screen } from '../../components/layout';
 import { ListingSwitcher } from '../../components/listings/ListingSwitcher';
 import { List } from '../../components/lists/List';
-import { EmptyState, Fab, RowGroup, Section } from '../../components/ui';
+import { EmptyState, Fab, RowGroup, Section, SwitchRow } from '../../components/ui';
 import { useListingScope } from '../../context/ListingScopeContext';
 import { useAddCalendarEntry, useHolidays } from '../../hooks/classCalendar';
 
@@ -19,16 +19,37 @@ const HolidaySheet = ({ listingId, today, onClose }) => {
     from: today,
     to: today,
   });
+  const { listings } = useListingScope();
+  const [coversAllListings, setCoversAllListings] = useState(false);
+  // A retry after a partial failure skips the listings that already have the holiday.
+  const [savedListingIds] = useState(() => new Set());
+  const addEntry = useAddCalendarEntry();
+
+  const addHoliday = async (holiday) => {
+    const listingIds = coversAllListings ? listings.map(({ id }) => id) : [listingId];
+    for (const id of listingIds.filter((candidate) => !savedListingIds.has(candidate))) {
+      await addEntry({ ...holiday, listingId: id });
+      savedListingIds.add(id);
+    }
+  };
+
   return (
-    <FormSheet title="Add a holiday" form={form} onSubmit={useAddCalendarEntry()} onClose={onClose}>
+    <FormSheet title="Add a holiday" form={form} onSubmit={addHoliday} onClose={onClose}>
       <TextField
         form={form}
         name="note"
         label="Name"
         placeholder="Diwali, summer break…"
-        hint="It covers every batch of this listing, and shows on your students’ calendars."
+        hint="It covers every batch, and shows on your students’ calendars."
       />
       <DateRangeFields form={form} />
+      {listings.length > 1 && (
+        <SwitchRow
+          label={`Add to all ${listings.length} listings`}
+          value={coversAllListings}
+          onChange={setCoversAllListings}
+        />
+      )}
     </FormSheet>
   );
 };
