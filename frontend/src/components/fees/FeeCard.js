@@ -8,7 +8,7 @@ import { Avatar, Button, Card, Column, Row, Text, Touchable } from '../ui';
 import { FeeBadges } from './FeeBadges';
 
 /** A record in a list. With `onPay`, an unpaid one offers "Mark paid". */
-export const FeeCard = ({ fee, showsStudent = true, onPay }) => {
+export const FeeCard = ({ fee, showsStudent = true, listingCaption, onPay }) => {
   const navigation = useNavigation();
   return (
     <Card isPadded={false}>
@@ -26,9 +26,14 @@ export const FeeCard = ({ fee, showsStudent = true, onPay }) => {
                 {formatMoney(getHeadlineAmount(fee), fee.currency)}
               </Text>
             </Row>
-            <Text variant="small" color="muted" numberOfLines={2}>
+            <Text variant="small" color="muted">
               {joinCaption([showsStudent && fee.note, fee.batchName])}
             </Text>
+            {listingCaption && (
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                {listingCaption}
+              </Text>
+            )}
           </Column>
         </Row>
       </Touchable>

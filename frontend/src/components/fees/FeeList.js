@@ -1,5 +1,6 @@
 import { sumTotalsByCurrency } from '@chalklane/common/fees/lists';
 import { useState } from 'react';
+import { useListingCaption } from '../../hooks/listingScope';
 import { List } from '../lists/List';
 import { Notice } from '../ui';
 import { FeeCard } from './FeeCard';
@@ -9,6 +10,7 @@ import { PaymentSheet } from './PaymentSheet';
 /** A provider's records from `useFeeList(filters)`, under their totals and an optional `action` element. */
 export const FeeList = ({ query, filters, action, empty }) => {
   const [feeToPay, setFeeToPay] = useState(null);
+  const getListingCaption = useListingCaption();
   const { totals = [], isPartial } = query.data ?? {};
   return (
     <>
@@ -34,7 +36,12 @@ export const FeeList = ({ query, filters, action, empty }) => {
           </>
         }
         renderItem={({ item }) => (
-          <FeeCard fee={item} showsStudent={!filters.studentId} onPay={setFeeToPay} />
+          <FeeCard
+            fee={item}
+            showsStudent={!filters.studentId}
+            listingCaption={getListingCaption(item.listingId)}
+            onPay={setFeeToPay}
+          />
         )}
       />
       {feeToPay && <PaymentSheet fee={feeToPay} onClose={() => setFeeToPay(null)} />}

@@ -1,3 +1,4 @@
+import { getListingLabel } from '@chalklane/common/listings/labels';
 import { MAX_CAPACITY, newBatchSchema } from '@chalklane/common/schemas/batches';
 import { NoListingState } from '../../../components/batches/NoListingState';
 import {
@@ -28,9 +29,9 @@ const BatchForm = ({ batch, listings = [], onSaved, ...screenProps }) => {
           form={form}
           name="listingId"
           label="Listing"
-          options={listings.map(({ id, name }, index) => ({
-            value: id,
-            label: name || `Untitled listing ${index + 1}`,
+          options={listings.map((listing) => ({
+            value: listing.id,
+            label: getListingLabel(listing, listings),
           }))}
         />
       )}

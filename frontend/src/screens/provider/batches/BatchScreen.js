@@ -1,11 +1,13 @@
 import { formatDateWithYear } from '@chalklane/common/dates';
 import { formatPhone } from '@chalklane/common/phone';
+import { joinCaption } from '@chalklane/common/text';
 import { useState } from 'react';
 import { StudentList } from '../../../components/batches/StudentList';
 import { QueryScreen, Screen } from '../../../components/layout';
 import { Button, Chip, ChipGroup, Column, Row, Text } from '../../../components/ui';
 import { useBatch, useRoster } from '../../../hooks/batches';
 import { useAttendancePercent } from '../../../hooks/enrolments';
+import { useListingCaption } from '../../../hooks/listingScope';
 import { AddStudentSheet } from './AddStudentSheet';
 import { BatchMenu, RestoreButton } from './BatchMenu';
 import { BatchSummary } from './BatchSummary';
@@ -31,6 +33,7 @@ const AttendanceFigure = ({ percent }) => (
 const BatchRoster = ({ navigation, batch }) => {
   const batchId = batch.id;
   const query = useRoster(batchId);
+  const getListingCaption = useListingCaption();
   const getPercent = useAttendancePercent();
   const [selectedStatus, setSelectedStatus] = useState('active');
   const [isAdding, setIsAdding] = useState(false);
@@ -113,7 +116,7 @@ const BatchRoster = ({ navigation, batch }) => {
   return (
     <Screen
       title={batch.name}
-      subtitle={batch.subject}
+      subtitle={joinCaption([batch.subject, getListingCaption(batch.listingId)])}
       actions={<BatchMenu batch={batch} />}
       footer={batch.archived ? <RestoreButton batch={batch} /> : attendanceButton}
     >

@@ -6,7 +6,7 @@ import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
 import { List } from '../../../components/lists/List';
 import { Card, Fab, SegmentedControl } from '../../../components/ui';
 import { useListingScope } from '../../../context/ListingScopeContext';
-import { useBatches } from '../../../hooks/batches';
+import { useListingCaption, useScopedBatches } from '../../../hooks/listingScope';
 import { useListingLocale } from '../../../hooks/useListingLocale';
 import { useWeekAgenda } from '../../../hooks/useWeekAgenda';
 import { AgendaDay } from './AgendaDay';
@@ -37,25 +37,20 @@ const NO_ARCHIVED_BATCHES = {
 };
 
 export const BatchesScreen = ({ navigation }) => {
-  const { listings, listingId, activeListing } = useListingScope();
+  const { activeListing } = useListingScope();
   const { today } = useListingLocale(activeListing?.id);
-  const query = useBatches();
+  const { query, batches: scopedBatches } = useScopedBatches();
+  const getListingCaption = useListingCaption();
   const [view, setView] = useState('running');
 
-  const scopedBatches = (query.data?.items ?? []).filter(
-    (batch) => !listingId || batch.listingId === listingId,
-  );
   const hasBatches = scopedBatches.length > 0;
   const batches = scopedBatches.filter(({ archived }) => archived === (view === 'archived'));
   const agendaDays = useWeekAgenda(view === 'week' ? batches : [], today);
 
   const openEditor = () => navigation.navigate('BatchEditor');
   const openBatch = ({ id }) => navigation.navigate('Batch', { batchId: id });
-  const describeBatch = (batch) => {
-    const showsListing = listings.length > 1 && !listingId;
-    const listing = listings.find(({ id }) => id === batch.listingId);
-    return joinCaption([batch.subject, showsListing && listing?.name]);
-  };
+  const describeBatch = ({ subject, listingId }) =>
+    joinCaption([subject, getListingCaption(listingId)]);
 
   const renderItem = ({ item }) =>
     view === 'week' ? (

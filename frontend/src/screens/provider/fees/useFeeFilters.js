@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 import { useListingScope } from '../../../context/ListingScopeContext';
 import { useBatches } from '../../../hooks/batches';
+import { useScopedBatches } from '../../../hooks/listingScope';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 
 const { shape } = feeFiltersSchema;
@@ -22,6 +23,7 @@ export const useFeeFilters = (params, searchText) => {
   const { status, batchId, month } = paramsSchema.parse(params ?? {});
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const selectedListingId = useListingScope().listingId;
+  const { batches } = useScopedBatches();
   const allBatches = useBatches().data?.items ?? [];
 
   // A link may name a batch of another listing than the selected one.
@@ -36,8 +38,6 @@ export const useFeeFilters = (params, searchText) => {
     scope,
     status,
     batch: allBatches.find(({ id }) => id === batchId),
-    batches: allBatches.filter(
-      (batch) => !selectedListingId || batch.listingId === selectedListingId,
-    ),
+    batches,
   };
 };

@@ -12,19 +12,17 @@ import { List } from '../../../components/lists/List';
 import { Badge, SearchBar } from '../../../components/ui';
 import { useListingScope } from '../../../context/ListingScopeContext';
 import { useLeads } from '../../../hooks/leads';
+import { useListingCaption } from '../../../hooks/listingScope';
 import { useNow } from '../../../hooks/useNow';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { EMPTY_STATUSES, getFirstLeadAdvice, NO_MATCHES } from './emptyStates';
 import { StatusTabs } from './StatusTabs';
 
-const LeadCard = ({ lead, showsListing, now }) => (
+const LeadCard = ({ lead, listingCaption, now }) => (
   <ThreadCard
     lead={lead}
     now={now}
-    caption={joinCaption([
-      lead.studentName && `For ${lead.studentName}`,
-      showsListing && lead.listingName,
-    ])}
+    caption={joinCaption([lead.studentName && `For ${lead.studentName}`, listingCaption])}
   >
     <LeadStatusBadge status={lead.status} />
     {lead.status === 'new' && (
@@ -41,6 +39,7 @@ const LeadCard = ({ lead, showsListing, now }) => (
 export const LeadsScreen = ({ navigation, route }) => {
   const now = useNow();
   const { listings, listingId } = useListingScope();
+  const getListingCaption = useListingCaption();
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const status = LEAD_STATUSES.find((candidate) => candidate === route.params?.status);
@@ -83,7 +82,7 @@ export const LeadsScreen = ({ navigation, route }) => {
         empty={getEmptyState()}
         keyboardDismissMode="on-drag"
         renderItem={({ item: lead }) => (
-          <LeadCard lead={lead} showsListing={listings.length > 1 && !listingId} now={now} />
+          <LeadCard lead={lead} listingCaption={getListingCaption(lead.listingId)} now={now} />
         )}
       />
     </Screen>

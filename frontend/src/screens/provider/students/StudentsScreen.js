@@ -1,9 +1,11 @@
+import { joinCaption } from '@chalklane/common/text';
 import { useState } from 'react';
 import { StudentList } from '../../../components/batches/StudentList';
 import { Screen, Toolbar } from '../../../components/layout';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
 import { FilterChips, SearchBar } from '../../../components/ui';
 import { useListingScope } from '../../../context/ListingScopeContext';
+import { useListingCaption } from '../../../hooks/listingScope';
 import { useStudents } from '../../../hooks/students';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 
@@ -38,6 +40,7 @@ const EMPTY_STATES = {
 
 export const StudentsScreen = ({ navigation }) => {
   const { listingId } = useListingScope();
+  const getListingCaption = useListingCaption();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState('all');
   const q = useDebouncedValue(searchText.trim());
@@ -67,10 +70,13 @@ export const StudentsScreen = ({ navigation }) => {
       <StudentList
         query={query}
         items={query.data?.items}
-        getRowProps={({ id, name, batchNames }) => ({
-          title: name,
-          subtitle: batchNames.join(', ') || 'Former student',
-          onPress: () => navigation.navigate('Student', { studentId: id }),
+        getRowProps={(student) => ({
+          title: student.name,
+          subtitle: joinCaption([
+            student.batchNames.join(', ') || 'Former student',
+            getListingCaption(student.listingId),
+          ]),
+          onPress: () => navigation.navigate('Student', { studentId: student.id }),
         })}
         empty={q ? NO_MATCHES : noStudents}
         keyboardDismissMode="on-drag"
