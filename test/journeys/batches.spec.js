@@ -52,7 +52,7 @@ test('a tutor creates a batch and moves 60 students over from a workbook', async
   });
   const page = await openApp({ as: provider, path: '/batches' });
 
-  await getButton(page, 'Create a batch').click();
+  await getButton(page, 'Add a batch').click();
   await getField(page, 'Batch name').fill('Class 10 evening');
   await page.getByRole('checkbox', { name: 'Mon' }).click();
   await getButton(page, 'Create batch').click();

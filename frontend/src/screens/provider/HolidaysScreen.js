@@ -6,8 +6,9 @@ import { DateRangeFields } from '../../components/calendar/DateRangeFields';
 import { FormSheet, TextField, useSchemaForm } from '../../components/forms';
 import { QueryView, Screen } from '../../components/layout';
 import { ListingSwitcher } from '../../components/listings/ListingSwitcher';
+import { NoListingState } from '../../components/listings/NoListingState';
 import { List } from '../../components/lists/List';
-import { EmptyState, Fab, RowGroup, Section, SwitchRow } from '../../components/ui';
+import { Fab, RowGroup, Section, SwitchRow } from '../../components/ui';
 import { useListingScope } from '../../context/ListingScopeContext';
 import { useAddCalendarEntry, useHolidays } from '../../hooks/classCalendar';
 
@@ -110,27 +111,13 @@ const ListingHolidays = ({ listing }) => {
   );
 };
 
-export const HolidaysScreen = ({ navigation }) => {
+export const HolidaysScreen = () => {
   const { listingsQuery, activeListing } = useListingScope();
   return (
     <Screen title="Holidays">
       <ListingSwitcher />
       <QueryView query={listingsQuery}>
-        {() =>
-          activeListing ? (
-            <ListingHolidays listing={activeListing} />
-          ) : (
-            <EmptyState
-              icon="storefront-outline"
-              title="Start with a listing"
-              message="Holidays belong to a listing and its batches."
-              action={{
-                title: 'Create a listing',
-                onPress: () => navigation.navigate('ListingEditor'),
-              }}
-            />
-          )
-        }
+        {() => (activeListing ? <ListingHolidays listing={activeListing} /> : <NoListingState />)}
       </QueryView>
     </Screen>
   );

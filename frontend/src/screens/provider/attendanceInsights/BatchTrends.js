@@ -2,6 +2,7 @@ import { formatPercent } from '@chalklane/common/attendance/marks';
 import { formatShortMonth } from '@chalklane/common/dates';
 import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
+import { getNoBatchState } from '../../../components/batches/getNoBatchState';
 import { BarChart } from '../../../components/charts/BarChart';
 import { List } from '../../../components/lists/List';
 import { Card, Icon, Row, Text } from '../../../components/ui';
@@ -42,12 +43,10 @@ export const BatchTrends = ({ listingId }) => {
       query={useBatchTrends(listingId)}
       keyExtractor={({ batchId }) => batchId}
       renderItem={({ item }) => <TrendCard trend={item} />}
-      empty={{
-        icon: 'stats-chart-outline',
-        title: 'No trends yet',
-        message: 'Add a batch and take its register to see its attendance month by month.',
-        action: { title: 'Add a batch', onPress: () => navigation.navigate('BatchEditor') },
-      }}
+      empty={getNoBatchState(
+        navigation,
+        'Add a batch and take its register to see its attendance month by month.',
+      )}
     />
   );
 };

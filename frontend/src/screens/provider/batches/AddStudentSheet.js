@@ -6,7 +6,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { DateField, FormSheet, TextField, useSchemaForm } from '../../../components/forms';
+import { StudentNameField } from '../../../components/batches/StudentNameField';
+import { DateField, FormSheet, useSchemaForm } from '../../../components/forms';
 import { PhoneField } from '../../../components/forms/PhoneField';
 import { Sheet } from '../../../components/modals/Sheet';
 import { Avatar, Button, Column, IconButton, ListRow, Notice, Text } from '../../../components/ui';
@@ -88,14 +89,7 @@ const StudentFormSheet = ({ batch, enrolments, onClose }) => {
         />
       ) : (
         <>
-          <TextField
-            form={form}
-            name="studentName"
-            label="Student’s name"
-            icon="person-outline"
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
+          <StudentNameField form={form} />
           {name.length >= MIN_SEARCH_LENGTH && (
             <StudentSuggestions
               listingId={batch.listingId}

@@ -1,6 +1,5 @@
 import { getListingLabel } from '@chalklane/common/listings/labels';
 import { MAX_CAPACITY, newBatchSchema } from '@chalklane/common/schemas/batches';
-import { NoListingState } from '../../../components/batches/NoListingState';
 import {
   FormScreen,
   NumberField,
@@ -10,6 +9,7 @@ import {
   useSchemaForm,
 } from '../../../components/forms';
 import { QueryScreen, Screen } from '../../../components/layout';
+import { NoListingState } from '../../../components/listings/NoListingState';
 import { useListingScope } from '../../../context/ListingScopeContext';
 import { useToast } from '../../../context/ToastContext';
 import { useBatch, useSaveBatch } from '../../../hooks/batches';

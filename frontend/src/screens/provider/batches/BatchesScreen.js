@@ -1,5 +1,6 @@
 import { joinCaption } from '@chalklane/common/text';
 import { useState } from 'react';
+import { getNoBatchState } from '../../../components/batches/getNoBatchState';
 import { ShortcutBar } from '../../../components/batches/ShortcutBar';
 import { Screen } from '../../../components/layout';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
@@ -59,13 +60,10 @@ export const BatchesScreen = ({ navigation }) => {
       <BatchCard batch={item} caption={describeBatch(item)} onPress={() => openBatch(item)} />
     );
 
-  const noRunningBatches = {
-    icon: 'people-outline',
-    title: hasBatches ? 'No running batches' : 'No batches yet',
-    message:
-      'A batch is a group that meets at a set time. Add one to take attendance and track fees.',
-    action: { title: 'Create a batch', onPress: openEditor },
-  };
+  const noRunningBatches = getNoBatchState(
+    navigation,
+    'A batch is a group that meets at a set time. Add one to take attendance and track fees.',
+  );
   const header = (
     <>
       <Card>
@@ -86,13 +84,13 @@ export const BatchesScreen = ({ navigation }) => {
       <List
         key={view}
         query={query}
-        items={view === 'week' ? agendaDays : batches}
+        items={view === 'week' && batches.length > 0 ? agendaDays : batches}
         renderItem={renderItem}
         header={hasBatches ? header : undefined}
         empty={hasBatches && view === 'archived' ? NO_ARCHIVED_BATCHES : noRunningBatches}
         hasFab
       />
-      {hasBatches && <Fab label="Add a batch" onPress={openEditor} />}
+      {batches.length > 0 && <Fab label="Add a batch" onPress={openEditor} />}
     </Screen>
   );
 };

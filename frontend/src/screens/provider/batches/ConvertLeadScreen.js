@@ -1,13 +1,9 @@
 import { leadConversionSchema } from '@chalklane/common/schemas/batches';
 import { useWatch } from 'react-hook-form';
 import { BatchChoiceField } from '../../../components/batches/BatchChoiceField';
-import {
-  ChipSelect,
-  DateField,
-  FormScreen,
-  TextField,
-  useSchemaForm,
-} from '../../../components/forms';
+import { getNoBatchState } from '../../../components/batches/getNoBatchState';
+import { StudentNameField } from '../../../components/batches/StudentNameField';
+import { ChipSelect, DateField, FormScreen, useSchemaForm } from '../../../components/forms';
 import { QueryScreen, Screen } from '../../../components/layout';
 import { EmptyState } from '../../../components/ui';
 import { useToast } from '../../../context/ToastContext';
@@ -18,6 +14,7 @@ import { useStudents } from '../../../hooks/students';
 import { useListingLocale } from '../../../hooks/useListingLocale';
 
 const TITLE = 'Convert to student';
+const NO_BATCH_MESSAGE = 'Every student is in a batch, even if it is a batch of one.';
 
 /** Offers the learner's existing students. The server matches them by name. */
 const FamilyChips = ({ form, lead: { listingId, learnerId } }) => {
@@ -59,13 +56,8 @@ const ConversionForm = ({ navigation, lead, batches }) => {
       submitLabel="Add to batch"
       onSubmit={enrolStudent}
     >
-      <TextField
+      <StudentNameField
         form={form}
-        name="studentName"
-        label="Student’s name"
-        icon="person-outline"
-        autoCapitalize="words"
-        autoCorrect={false}
         hint={`${lead.learnerName} will see this student’s attendance, fees and updates`}
       />
       <FamilyChips form={form} lead={lead} />
@@ -82,15 +74,7 @@ const LeadConversion = ({ navigation, lead, allBatches }) => {
     return <ConversionForm navigation={navigation} lead={lead} batches={batches} />;
   return (
     <Screen title={TITLE}>
-      <EmptyState
-        icon="people-outline"
-        title="Create a batch first"
-        message="Every student is in a batch, even if it is a batch of one."
-        action={{
-          title: 'Create a batch',
-          onPress: () => navigation.navigate('BatchEditor', { listingId }),
-        }}
-      />
+      <EmptyState {...getNoBatchState(navigation, NO_BATCH_MESSAGE, { listingId })} />
     </Screen>
   );
 };

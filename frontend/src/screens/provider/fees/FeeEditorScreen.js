@@ -4,6 +4,7 @@ import { idSchema } from '@chalklane/common/schemas/fields';
 import { formatCount } from '@chalklane/common/text';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { getNoBatchState } from '../../../components/batches/getNoBatchState';
 import { FeeTermsFields } from '../../../components/fees/FeeTermsFields';
 import { FormScreen, SelectField, useSchemaForm } from '../../../components/forms';
 import { QueryScreen, QueryView, Screen } from '../../../components/layout';
@@ -108,13 +109,7 @@ const FeeForm = ({ batches, listings, params, navigation }) => {
 const NoBatches = ({ navigation }) => (
   <Screen title={TITLE}>
     <EmptyState
-      icon="people-outline"
-      title="Add a batch first"
-      message="A due belongs to a student in one of your batches."
-      action={{
-        title: 'Go to Batches',
-        onPress: () => navigation.popTo('Tabs', { screen: 'Batches' }),
-      }}
+      {...getNoBatchState(navigation, 'A due belongs to a student in one of your batches.')}
     />
   </Screen>
 );

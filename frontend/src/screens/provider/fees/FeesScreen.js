@@ -109,10 +109,9 @@ export const FeesScreen = ({ navigation, route }) => {
           )
         }
         empty={getEmptyState(filters, {
+          navigation,
           hasBatches: batches.length > 0,
-          onAddBatch: () => navigation.navigate('Batches'),
           onAddDue: addDue,
-          onOpenMonthlyFees: () => navigation.navigate('MonthlyFees'),
         })}
       />
       {batches.length > 0 && <Fab label="Add a due" onPress={addDue} />}

@@ -1,3 +1,5 @@
+import { getNoBatchState } from '../../../components/batches/getNoBatchState';
+
 const EMPTY_TITLES = {
   unpaid: 'Nothing to collect',
   overdue: 'Nothing is overdue',
@@ -7,7 +9,7 @@ const EMPTY_TITLES = {
 };
 
 /** Returns the EmptyState props of a fee list that has no record for `filters`. */
-export const getEmptyState = (filters, { hasBatches, onAddBatch, onAddDue, onOpenMonthlyFees }) => {
+export const getEmptyState = (filters, { navigation, hasBatches, onAddDue }) => {
   const title = EMPTY_TITLES[filters.status] ?? 'No fees yet';
   if (filters.q || filters.month) {
     return {
@@ -18,12 +20,10 @@ export const getEmptyState = (filters, { hasBatches, onAddBatch, onAddDue, onOpe
     };
   }
   if (!hasBatches) {
-    return {
-      icon: 'wallet-outline',
-      title: 'Keep track of fees',
-      message: 'Add a batch and its students first. Then you can record what each one owes.',
-      action: { title: 'Go to Batches', onPress: onAddBatch },
-    };
+    return getNoBatchState(
+      navigation,
+      'Add a batch and its students. Then you can record what each one owes.',
+    );
   }
   if (filters.status === 'overdue') {
     return {
@@ -44,7 +44,11 @@ export const getEmptyState = (filters, { hasBatches, onAddBatch, onAddDue, onOpe
     icon: 'wallet-outline',
     title,
     message: 'With a monthly fee, each student’s dues are raised by themselves.',
-    action: { title: 'Monthly fees', icon: 'repeat-outline', onPress: onOpenMonthlyFees },
+    action: {
+      title: 'Monthly fees',
+      icon: 'repeat-outline',
+      onPress: () => navigation.navigate('MonthlyFees'),
+    },
     secondaryAction: { title: 'Add a one-time due', onPress: onAddDue },
   };
 };

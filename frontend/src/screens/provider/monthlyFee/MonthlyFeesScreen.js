@@ -1,6 +1,7 @@
 import { formatDueDay } from '@chalklane/common/fees/format';
 import { formatFee } from '@chalklane/common/listings/format';
 import { formatCount, joinCaption } from '@chalklane/common/text';
+import { getNoBatchState } from '../../../components/batches/getNoBatchState';
 import { Screen } from '../../../components/layout';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
 import { List } from '../../../components/lists/List';
@@ -49,15 +50,7 @@ export const MonthlyFeesScreen = ({ navigation }) => {
           ({ listingId, archived }) => listingId === activeListing?.id && !archived,
         )}
         renderItem={renderBatch}
-        empty={{
-          icon: 'repeat-outline',
-          title: 'No batches yet',
-          message: 'A monthly fee belongs to a batch, so add one first.',
-          action: {
-            title: 'Go to Batches',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Batches' }),
-          },
-        }}
+        empty={getNoBatchState(navigation, 'A monthly fee belongs to a batch.')}
       />
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { newUpdateSchema } from '@chalklane/common/schemas/updates';
 import { formatCount } from '@chalklane/common/text';
 import { useState } from 'react';
-import { NoListingState } from '../../../components/batches/NoListingState';
 import { SubmitButton, useSchemaForm, useUnsavedChangesGuard } from '../../../components/forms';
 import { QueryScreen, QueryView, Screen, Toolbar } from '../../../components/layout';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
+import { NoListingState } from '../../../components/listings/NoListingState';
 import { SegmentedControl, Text } from '../../../components/ui';
 import { useListingScope } from '../../../context/ListingScopeContext';
 import { useToast } from '../../../context/ToastContext';

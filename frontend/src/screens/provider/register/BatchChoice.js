@@ -2,6 +2,7 @@ import { describeSchedule } from '@chalklane/common/batches';
 import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { SessionList } from '../../../components/attendance/TodaySessions';
+import { getNoBatchState } from '../../../components/batches/getNoBatchState';
 import { Screen } from '../../../components/layout';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
 import { List } from '../../../components/lists/List';
@@ -58,12 +59,10 @@ export const BatchChoice = () => {
             </>
           )
         }
-        empty={{
-          icon: 'people-outline',
-          title: 'No batches yet',
-          message: 'Add a batch and its students, and take its register here.',
-          action: { title: 'Add a batch', onPress: () => navigation.navigate('BatchEditor') },
-        }}
+        empty={getNoBatchState(
+          navigation,
+          'Add a batch and its students, and take its register here.',
+        )}
       />
     </Screen>
   );

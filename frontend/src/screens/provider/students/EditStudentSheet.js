@@ -1,6 +1,7 @@
 import { formatPhone } from '@chalklane/common/phone';
 import { studentChangesSchema } from '@chalklane/common/schemas/students';
-import { FormSheet, TextField, useSchemaForm } from '../../../components/forms';
+import { StudentNameField } from '../../../components/batches/StudentNameField';
+import { FormSheet, useSchemaForm } from '../../../components/forms';
 import { PhoneField } from '../../../components/forms/PhoneField';
 import { useToast } from '../../../context/ToastContext';
 import { useUpdateStudent } from '../../../hooks/students';
@@ -22,14 +23,7 @@ export const EditStudentSheet = ({ student, onClose }) => {
 
   return (
     <FormSheet title="Edit student" form={form} onSubmit={saveStudent} onClose={onClose}>
-      <TextField
-        form={form}
-        name="name"
-        label="Student’s name"
-        icon="person-outline"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <StudentNameField form={form} name="name" />
       <PhoneField
         form={form}
         name="phone"

@@ -1,6 +1,6 @@
 import { QueryScreen, Screen } from '../../../components/layout';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
-import { EmptyState } from '../../../components/ui';
+import { NoListingState } from '../../../components/listings/NoListingState';
 import { useListingScope } from '../../../context/ListingScopeContext';
 import { useVerificationState } from '../../../hooks/verification';
 import { DocumentsForm } from './DocumentsForm';
@@ -18,7 +18,7 @@ const ListingVerification = ({ listing, switcher }) => (
   </QueryScreen>
 );
 
-export const VerificationScreen = ({ navigation, route }) => {
+export const VerificationScreen = ({ route }) => {
   const { listingsQuery, listings, activeListing } = useListingScope();
   const linkedListing = listings.find(({ id }) => id === route.params?.listingId);
   if (linkedListing) return <ListingVerification listing={linkedListing} />;
@@ -29,15 +29,7 @@ export const VerificationScreen = ({ navigation, route }) => {
     <QueryScreen title="Verification" query={listingsQuery}>
       {() => (
         <Screen title="Verification">
-          <EmptyState
-            icon="shield-checkmark-outline"
-            title="Create a listing first"
-            message="The verified badge belongs to a listing."
-            action={{
-              title: 'Create a listing',
-              onPress: () => navigation.navigate('ListingEditor'),
-            }}
-          />
+          <NoListingState message="The verified badge belongs to a listing." />
         </Screen>
       )}
     </QueryScreen>
