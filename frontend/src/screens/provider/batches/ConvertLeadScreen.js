@@ -1,3 +1,4 @@
+import { countFreeSeats } from '@chalklane/common/batches';
 import { leadConversionSchema } from '@chalklane/common/schemas/batches';
 import { useWatch } from 'react-hook-form';
 import { BatchChoiceField } from '../../../components/batches/BatchChoiceField';
@@ -5,7 +6,7 @@ import { getNoBatchState } from '../../../components/batches/getNoBatchState';
 import { StudentNameField } from '../../../components/batches/StudentNameField';
 import { ChipSelect, DateField, FormScreen, useSchemaForm } from '../../../components/forms';
 import { QueryScreen, Screen } from '../../../components/layout';
-import { EmptyState } from '../../../components/ui';
+import { Button, Column, EmptyState } from '../../../components/ui';
 import { useToast } from '../../../context/ToastContext';
 import { useBatches } from '../../../hooks/batches';
 import { useConvertLead } from '../../../hooks/enrolments';
@@ -29,6 +30,36 @@ const FamilyChips = ({ form, lead: { listingId, learnerId } }) => {
       value={studentName}
       onChange={(name) => form.setValue('studentName', name, { shouldValidate: true })}
     />
+  );
+};
+
+/** Frees a seat without leaving the form: BatchEditor returns here after saving. */
+const BatchActions = ({ navigation, form, listingId, batches }) => {
+  const batchId = useWatch({ control: form.control, name: 'batchId' });
+  const isBatchFull = batches.some((batch) => batch.id === batchId && countFreeSeats(batch) <= 0);
+  const openEditor = (params) => {
+    form.clearErrors('root');
+    navigation.navigate('BatchEditor', params);
+  };
+  return (
+    <Column gap="sm">
+      {isBatchFull && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="people-outline"
+          title="Change capacity"
+          onPress={() => openEditor({ batchId })}
+        />
+      )}
+      <Button
+        variant="text"
+        size="small"
+        icon="add"
+        title="Add a batch"
+        onPress={() => openEditor({ listingId })}
+      />
+    </Column>
   );
 };
 
@@ -63,6 +94,12 @@ const ConversionForm = ({ navigation, lead, batches }) => {
       <FamilyChips form={form} lead={lead} />
       <DateField form={form} name="joinedAt" label="Joining date" />
       <BatchChoiceField form={form} batches={batches} />
+      <BatchActions
+        navigation={navigation}
+        form={form}
+        listingId={lead.listingId}
+        batches={batches}
+      />
     </FormScreen>
   );
 };

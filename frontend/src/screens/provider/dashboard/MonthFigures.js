@@ -71,7 +71,9 @@ export const MonthFigures = ({ dashboard }) => {
             value={formatMoney(collected, currency)}
             label="Collected"
             caption={unpaid > 0 ? `${formatMoney(unpaid, currency)} unpaid` : 'Nothing unpaid'}
-            onPress={() => navigation.navigate('Fees', { status: 'paid' })}
+            onPress={() =>
+              navigation.navigate('Fees', { status: collected > 0 ? 'paid' : 'unpaid' })
+            }
           />
         ))}
         {monthPercent !== null && (

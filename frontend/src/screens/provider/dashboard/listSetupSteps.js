@@ -27,7 +27,7 @@ export const listSetupSteps = (setup) => {
       icon: 'wallet-outline',
       tone: 'success',
       title: 'Set a monthly fee',
-      description: 'Dues are then raised by themselves.',
+      description: 'Each month’s dues are added for you.',
       isDone: setup.hasFees,
       route: batchId && ['MonthlyFee', { batchId }],
     },

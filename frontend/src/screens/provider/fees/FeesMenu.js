@@ -16,7 +16,7 @@ export const FeesMenu = ({ scope, batch }) => {
     {
       icon: 'repeat-outline',
       title: 'Monthly fees',
-      subtitle: 'Dues that are raised by themselves',
+      subtitle: 'Dues that repeat every month',
       onPress: () => navigation.navigate('MonthlyFees'),
     },
     {

@@ -56,7 +56,7 @@ const ReminderSummary = ({ readyCount, remindedCount, withoutAppCount, feesWitho
           <Text variant="small" color="muted">
             Share their reminders by WhatsApp or SMS.
             {withoutAppCount > feesWithoutApp.length &&
-              ` These are the oldest ${feesWithoutApp.length}; filter by batch to see others.`}
+              ` These are the oldest ${feesWithoutApp.length}. Open any other fee to share its reminder.`}
           </Text>
         </Column>
         {feesWithoutApp.map((fee) => (

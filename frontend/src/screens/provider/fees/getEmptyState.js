@@ -43,7 +43,7 @@ export const getEmptyState = (filters, { navigation, hasBatches, onAddDue }) => 
   return {
     icon: 'wallet-outline',
     title,
-    message: 'With a monthly fee, each student’s dues are raised by themselves.',
+    message: 'With a monthly fee, each student’s dues are added for you.',
     action: {
       title: 'Monthly fees',
       icon: 'repeat-outline',

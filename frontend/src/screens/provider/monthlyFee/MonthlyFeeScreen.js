@@ -6,19 +6,26 @@ import { Button, Notice } from '../../../components/ui';
 import { useConfirm } from '../../../context/DialogContext';
 import { useListingScope } from '../../../context/ListingScopeContext';
 import { useToast } from '../../../context/ToastContext';
-import { useBatches, useRoster } from '../../../hooks/batches';
+import { useBatch, useRoster } from '../../../hooks/batches';
 import { useMonthlyFees } from '../../../hooks/fees';
 import { useSetMonthlyFee } from '../../../hooks/feeWrites';
 import { OverridesField } from './OverridesField';
 
 const TITLE = 'Monthly fee';
-const DEFAULT_SETTINGS = { amount: null, dueDay: 10, overrides: [] };
+const DEFAULT_DUE_DAY = 10;
 
 const STOP_DIALOG = {
   title: 'Stop the monthly fee?',
   message: 'No more dues are raised for this batch. Those already raised stay.',
   confirmLabel: 'Stop',
   isDestructive: true,
+};
+
+/** The amount starts as the listing's monthly fee, if it advertises exactly one. */
+const getDefaultSettings = ({ feePlans }) => {
+  const monthlyPlans = feePlans.filter(({ period, amount }) => period === 'month' && amount > 0);
+  const amount = monthlyPlans.length === 1 ? monthlyPlans[0].amount : null;
+  return { amount, dueDay: DEFAULT_DUE_DAY, overrides: [] };
 };
 
 const ScheduleNotice = ({ listing, isRunning }) => {
@@ -36,7 +43,7 @@ const ScheduleNotice = ({ listing, isRunning }) => {
 };
 
 const MonthlyFeeForm = ({ batch, listing, roster, monthlyFee, navigation }) => {
-  const { amount, dueDay, overrides } = monthlyFee ?? DEFAULT_SETTINGS;
+  const { amount, dueDay, overrides } = monthlyFee ?? getDefaultSettings(listing);
   const form = useSchemaForm(monthlyFeeSettingsSchema, { amount, dueDay, overrides });
   const setMonthlyFee = useSetMonthlyFee();
   const confirmAction = useConfirm();
@@ -83,14 +90,14 @@ export const MonthlyFeeScreen = ({ navigation, route }) => {
   const { batchId } = route.params;
   const { listingsQuery, listings } = useListingScope();
   const rosterQuery = useRoster(batchId);
-  const batchesQuery = useBatches();
+  const batchQuery = useBatch(batchId);
   const monthlyFeesQuery = useMonthlyFees();
-  const batch = batchesQuery.data?.items.find(({ id }) => id === batchId);
+  const batch = batchQuery.data;
   const listing = listings.find(({ id }) => id === batch?.listingId);
   const pendingQuery = [
     rosterQuery,
     monthlyFeesQuery,
-    { ...batchesQuery, data: batch },
+    batchQuery,
     { ...listingsQuery, data: listing },
   ].find(({ data }) => !data);
 
