@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
 import * as batchesApi from '../api/batches';
+import { storePrefetchedData } from '../offline/prefetchedData';
 import { useInvalidatingMutation } from './queryHelpers';
 
 export const batchKeys = {
@@ -59,16 +60,14 @@ export const useSaveBatch = (batchId) =>
 
 /** Caches the batch list and every roster, so that a batch that was never opened works offline. */
 export const prefetchBatchData = async (queryClient) => {
-  await queryClient.fetchQuery(getBatchesOptions());
+  await queryClient.query(getBatchesOptions());
   let cursor = null;
   do {
     const requestedAt = Date.now();
     const page = await batchesApi.listRosters(cursor);
     for (const { batchId, enrolments } of page.items) {
-      const queryKey = batchKeys.roster(batchId);
-      const hasNewerData = queryClient.getQueryState(queryKey)?.dataUpdatedAt > requestedAt;
-      if (!hasNewerData)
-        queryClient.setQueryData(queryKey, { items: enrolments, nextCursor: null });
+      const roster = { items: enrolments, nextCursor: null };
+      storePrefetchedData(queryClient, batchKeys.roster(batchId), roster, requestedAt);
     }
     cursor = page.nextCursor;
   } while (cursor);

@@ -7,6 +7,7 @@ import { getDateAtOffset, getMonth, shiftMonth } from '@chalklane/common/dates';
 import { DAY_MS } from '@chalklane/common/durations';
 import { noop } from '@tanstack/react-query';
 import * as attendanceApi from '../api/attendance';
+import { storePrefetchedData } from './prefetchedData';
 
 // The stored cache expires after 60 days, which span at most three month boundaries.
 const MAX_DERIVED_MONTHS = 3;
@@ -78,11 +79,8 @@ export const getTrendsOptions = (listingId) => ({
 const storePrefetchedMonth = (queryClient, batchMonth, requestedAt) => {
   const { batchId, month, fetchedOn } = batchMonth;
   const queryKey = attendanceKeys.batchMonth(batchId, month);
-  const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
-  // A register that the server accepted during the request may be missing from its reply.
-  if (updatedAt >= requestedAt && updatedAt <= Date.now()) return;
-  queryClient.setQueryData(queryKey, batchMonth, { updatedAt: requestedAt });
-  if (month !== getMonth(fetchedOn)) return;
+  const isStored = storePrefetchedData(queryClient, queryKey, batchMonth, requestedAt);
+  if (!isStored || month !== getMonth(fetchedOn)) return;
 
   // A month that was opened ahead of time would otherwise begin with the roster of that day.
   for (let distance = 1; distance <= MAX_DERIVED_MONTHS; distance += 1) {

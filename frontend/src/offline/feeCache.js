@@ -1,4 +1,5 @@
 /** Keeps the cached fee queries complete and current, so that they can be read offline. */
+import { noop } from '@tanstack/react-query';
 import { getDashboard } from '../api/dashboard';
 import { listMonthlyFees } from '../api/fees';
 import { dashboardKeys, feeKeys } from './feeKeys';
@@ -18,7 +19,7 @@ export const getDashboardOptions = (listingId) => ({
 /** Caches the fee snapshot, the monthly fees, and the Dashboard of each choice of listing. */
 export const prefetchFeeData = async (queryClient) => {
   const fetchQueries = (queries) =>
-    Promise.all(queries.map((options) => queryClient.fetchQuery(options)));
+    Promise.all(queries.map((options) => queryClient.query(options)));
   const [{ totals }] = await fetchQueries([...SNAPSHOT_QUERIES, MONTHLY_FEES_QUERY]);
   const listingIds = totals.length > 1 ? totals.map(({ listingId }) => listingId) : [];
   await fetchQueries([null, ...listingIds].map(getDashboardOptions));
@@ -73,7 +74,7 @@ const storeAcceptedWrite = async (queryClient, updateCache) => {
 };
 
 const refreshSnapshot = (queryClient) => {
-  for (const options of SNAPSHOT_QUERIES) queryClient.prefetchQuery(options);
+  for (const options of SNAPSHOT_QUERIES) queryClient.query(options).catch(noop);
 };
 
 export const handleFeeReply = async (queryClient, entry, reply) => {
