@@ -44,11 +44,12 @@ const REMOVAL_TEXTS = {
   },
 };
 
-export const useHolidays = (listingId) =>
-  useQuery({
-    queryKey: attendanceKeys.holidays(listingId),
-    queryFn: () => attendanceApi.listHolidays(listingId),
-  });
+export const getHolidaysOptions = (listingId) => ({
+  queryKey: attendanceKeys.holidays(listingId),
+  queryFn: () => attendanceApi.listHolidays(listingId),
+});
+
+export const useHolidays = (listingId) => useQuery(getHolidaysOptions(listingId));
 
 /** Returns `addEntry(entry)`. If the entry covers stored marks, it asks whether to clear them. */
 export const useAddCalendarEntry = () => {

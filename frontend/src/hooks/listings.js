@@ -21,12 +21,13 @@ const LIVE_KEYS = [
   ['leads'],
 ];
 
-const OWN_LISTINGS_OPTIONS = { queryKey: listingKeys.own, queryFn: listingsApi.listOwnListings };
+export const OWN_LISTINGS_OPTIONS = {
+  queryKey: listingKeys.own,
+  queryFn: listingsApi.listOwnListings,
+};
 
 export const useOwnListings = () =>
   useQuery({ ...OWN_LISTINGS_OPTIONS, enabled: useAuth().user?.role === 'provider' });
-
-export const prefetchListingData = (queryClient) => queryClient.fetchQuery(OWN_LISTINGS_OPTIONS);
 
 /** The id of the draft that exists on this device only, or null. */
 export const useNewListingId = () => useStoredState('newListingId', null);

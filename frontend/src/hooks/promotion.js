@@ -11,12 +11,13 @@ export const useRecordListingView = (listingId) => {
   }, [listingId, recordView]);
 };
 
-export const usePromotion = (listingId) =>
-  useQuery({
-    // Under 'listings', so that saving or unpublishing the listing refetches it.
-    queryKey: ['listings', 'promotion', listingId],
-    queryFn: () => promotionApi.getPromotion(listingId),
-  });
+export const getPromotionOptions = (listingId) => ({
+  // Under 'listings', so that saving or unpublishing the listing refetches it.
+  queryKey: ['listings', 'promotion', listingId],
+  queryFn: () => promotionApi.getPromotion(listingId),
+});
+
+export const usePromotion = (listingId) => useQuery(getPromotionOptions(listingId));
 
 export const useSharePoster = (listing) => {
   const { mutate, isPending } = useShareDownload();

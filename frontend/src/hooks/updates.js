@@ -19,12 +19,13 @@ export const useUpdateAudience = (target) =>
 
 export const useSendUpdate = () => useInvalidatingMutation(updatesApi.sendUpdate, [updateKeys.all]);
 
-export const useSentUpdates = (listingId) =>
-  usePagedQuery({
-    queryKey: updateKeys.sent(listingId),
-    fetchPage: (cursor) => updatesApi.listSentUpdates({ listingId, cursor }),
-    staleTime: 0,
-  });
+export const getSentUpdatesOptions = (listingId) => ({
+  queryKey: updateKeys.sent(listingId),
+  fetchPage: (cursor) => updatesApi.listSentUpdates({ listingId, cursor }),
+  staleTime: 0,
+});
+
+export const useSentUpdates = (listingId) => usePagedQuery(getSentUpdatesOptions(listingId));
 
 export const useReceivedUpdates = () =>
   usePagedQuery({ queryKey: updateKeys.received, fetchPage: updatesApi.listReceivedUpdates });

@@ -19,11 +19,12 @@ export const useBadge = (listingId) =>
   });
 
 // It is keyed under the listings' root, since saving a listing can change it.
-export const useVerificationState = (listingId) =>
-  useQuery({
-    queryKey: ['listings', 'verification', listingId],
-    queryFn: () => verificationApi.getVerificationState(listingId),
-  });
+export const getVerificationStateOptions = (listingId) => ({
+  queryKey: ['listings', 'verification', listingId],
+  queryFn: () => verificationApi.getVerificationState(listingId),
+});
+
+export const useVerificationState = (listingId) => useQuery(getVerificationStateOptions(listingId));
 
 /** A mutation of a document kind that picks and uploads a file. It resolves to null if cancelled. */
 export const usePickDocument = () => {

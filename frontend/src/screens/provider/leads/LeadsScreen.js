@@ -9,12 +9,12 @@ import { LeadStatusBadge } from '../../../components/leads/LeadStatusBadge';
 import { ThreadCard } from '../../../components/leads/ThreadCard';
 import { ListingSwitcher } from '../../../components/listings/ListingSwitcher';
 import { List } from '../../../components/lists/List';
-import { Badge, SearchBar } from '../../../components/ui';
+import { Badge, Notice, SearchBar } from '../../../components/ui';
 import { useListingScope } from '../../../context/ListingScopeContext';
-import { useLeads } from '../../../hooks/leads';
 import { useListingCaption } from '../../../hooks/listingScope';
 import { useNow } from '../../../hooks/useNow';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useProviderLeads } from '../../../hooks/useProviderLeads';
 import { EMPTY_STATUSES, getFirstLeadAdvice, NO_MATCHES } from './emptyStates';
 import { StatusTabs } from './StatusTabs';
 
@@ -43,9 +43,9 @@ export const LeadsScreen = ({ navigation, route }) => {
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const status = LEAD_STATUSES.find((candidate) => candidate === route.params?.status);
-  const leadsQuery = useLeads({ listingId, status, q });
+  const leadsQuery = useProviderLeads({ listingId, status, q });
   // The unfiltered list supplies the counts, so they stay in place while another tab loads.
-  const allLeads = useLeads({ listingId }).data;
+  const allLeads = useProviderLeads({ listingId }).data;
   const hasNoLeads = allLeads?.items.length === 0;
 
   const getEmptyState = () => {
@@ -79,6 +79,14 @@ export const LeadsScreen = ({ navigation, route }) => {
       <List
         key={`${listingId}:${status}`}
         query={leadsQuery}
+        header={
+          leadsQuery.data?.isPartial && (
+            <Notice
+              tone="warning"
+              message="These are the leads saved on this phone. The rest load when you are online."
+            />
+          )
+        }
         empty={getEmptyState()}
         keyboardDismissMode="on-drag"
         renderItem={({ item: lead }) => (
