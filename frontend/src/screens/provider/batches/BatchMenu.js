@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { Button, IconButton } from '../../../components/ui';
+import { MenuButton } from '../../../components/modals/MenuButton';
+import { Button } from '../../../components/ui';
 import { useConfirm } from '../../../context/DialogContext';
 import { useToast } from '../../../context/ToastContext';
 import { useSaveBatch } from '../../../hooks/batches';
@@ -36,7 +35,6 @@ export const BatchMenu = ({ batch }) => {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
   const { setArchived } = useArchiving(batch);
-  const [isOpen, setIsOpen] = useState(false);
 
   const archiveBatch = async () => {
     const isConfirmed = await confirmAction({
@@ -64,12 +62,5 @@ export const BatchMenu = ({ batch }) => {
     },
   ];
 
-  return (
-    <>
-      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ActionSheet title={batch.name} actions={actions} onClose={() => setIsOpen(false)} />
-      )}
-    </>
-  );
+  return <MenuButton title={batch.name} actions={actions} />;
 };

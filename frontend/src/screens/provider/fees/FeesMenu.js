@@ -1,15 +1,12 @@
 import { formatMonth } from '@chalklane/common/dates';
 import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { IconButton } from '../../../components/ui';
+import { MenuButton } from '../../../components/modals/MenuButton';
 import { useShareLedger } from '../../../hooks/fees';
 
 /** The "…" button of the Fees screen. The ledger holds every status within `scope`. */
 export const FeesMenu = ({ scope, batch }) => {
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const { shareLedger, isPending } = useShareLedger(scope);
   const scopeText = joinCaption([batch?.name, scope.month && formatMonth(scope.month)]);
   const actions = [
@@ -28,14 +25,12 @@ export const FeesMenu = ({ scope, batch }) => {
     },
   ];
   return (
-    <>
-      <IconButton
-        icon={isPending ? 'hourglass-outline' : 'ellipsis-horizontal'}
-        label={isPending ? 'Preparing the ledger' : 'More actions'}
-        disabled={isPending}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ActionSheet title="Fees" actions={actions} onClose={() => setIsOpen(false)} />}
-    </>
+    <MenuButton
+      title="Fees"
+      actions={actions}
+      icon={isPending ? 'hourglass-outline' : 'ellipsis-horizontal'}
+      label={isPending ? 'Preparing the ledger' : 'More actions'}
+      disabled={isPending}
+    />
   );
 };

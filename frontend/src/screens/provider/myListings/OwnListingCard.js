@@ -1,10 +1,9 @@
 import { getListingName } from '@chalklane/common/listings/labels';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { OwnListingHeading } from '../../../components/listings/OwnListingHeading';
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { Badge, Button, Card, Divider, IconButton, Row, Touchable } from '../../../components/ui';
+import { MenuButton } from '../../../components/modals/MenuButton';
+import { Badge, Button, Card, Divider, Row, Touchable } from '../../../components/ui';
 import { useStoredEdits } from '../../../hooks/listings';
 import { spacing } from '../../../styles/theme';
 import { useListingActions } from './useListingActions';
@@ -21,7 +20,6 @@ export const OwnListingCard = ({ listing }) => {
   const navigation = useNavigation();
   const actions = useListingActions(listing);
   const hasEdits = useStoredEdits(listing.id).value !== null;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = getListingName(listing);
   const isDraft = ['local', 'draft'].includes(listing.status);
   const openEditor = () => navigation.navigate('ListingEditor', { listingId: listing.id });
@@ -44,15 +42,8 @@ export const OwnListingCard = ({ listing }) => {
           size="small"
           onPress={openEditor}
         />
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`More actions for ${name}`}
-          onPress={() => setIsMenuOpen(true)}
-        />
+        <MenuButton label={`More actions for ${name}`} title={name} actions={actions} />
       </Row>
-      {isMenuOpen && (
-        <ActionSheet title={name} actions={actions} onClose={() => setIsMenuOpen(false)} />
-      )}
     </Card>
   );
 };

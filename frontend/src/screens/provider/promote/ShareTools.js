@@ -1,24 +1,11 @@
-import { PALETTES } from '@chalklane/common/brand';
 import { useState } from 'react';
-import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Sheet } from '../../../components/modals/Sheet';
-import { Card, Column, Icon, ListRow, Row, RowGroup, Text } from '../../../components/ui';
+import { Card, Column, Icon, ListRow, QrCode, Row, RowGroup, Text } from '../../../components/ui';
 import { useSharePoster } from '../../../hooks/promotion';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
-import { createStyles, radius } from '../../../styles/theme';
+import { createStyles } from '../../../styles/theme';
 
-/** It is dark on white in both themes, since some scanners cannot read an inverted code. */
-const LinkCode = ({ url, size }) => (
-  <View
-    accessible
-    role="img"
-    aria-label="QR code of your web page"
-    style={[useStyles().code, { padding: size / 10 }]}
-  >
-    <QRCode value={url} size={size} color={PALETTES.light.text} />
-  </View>
-);
+const CODE_LABEL = 'QR code of your web page';
 
 export const ShareTools = ({ listing, publicUrl }) => {
   const styles = useStyles();
@@ -37,7 +24,7 @@ export const ShareTools = ({ listing, publicUrl }) => {
               Tap to show this QR code to a parent
             </Text>
           </Column>
-          <LinkCode url={publicUrl} size={88} />
+          <QrCode label={CODE_LABEL} value={publicUrl} size={88} />
         </Row>
       </Card>
       <RowGroup>
@@ -63,7 +50,7 @@ export const ShareTools = ({ listing, publicUrl }) => {
       {isCodeOpen && (
         <Sheet title={listing.name} onClose={() => setIsCodeOpen(false)}>
           <Column align="center" gap="md">
-            <LinkCode url={publicUrl} size={240} />
+            <QrCode label={CODE_LABEL} value={publicUrl} size={240} />
             <Text color="muted" align="center">
               Scan with your phone’s camera
             </Text>
@@ -76,5 +63,4 @@ export const ShareTools = ({ listing, publicUrl }) => {
 
 const useStyles = createStyles((colors) => ({
   board: { backgroundColor: colors.board },
-  code: { borderRadius: radius.control, backgroundColor: colors.chalk },
 }));

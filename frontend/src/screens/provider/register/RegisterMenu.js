@@ -1,8 +1,7 @@
 import { formatDate, getMonth } from '@chalklane/common/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { IconButton } from '../../../components/ui';
+import { MenuButton } from '../../../components/modals/MenuButton';
 import { useRemoveCalendarEntry } from '../../../hooks/classCalendar';
 import { CancelClassSheet, ExtraClassSheet } from './ClassChangeSheets';
 import { HistorySheet } from './HistorySheet';
@@ -59,14 +58,7 @@ export const RegisterMenu = ({ batch, date, today, plan }) => {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <ActionSheet title={formatDate(date)} actions={actions} onClose={sheetProps.onClose} />
-      )}
+      <MenuButton title={formatDate(date)} actions={actions} />
       {openSheet === 'history' && <HistorySheet {...sheetProps} />}
       {openSheet === 'cancel' && <CancelClassSheet {...sheetProps} />}
       {openSheet === 'extra' && <ExtraClassSheet {...sheetProps} />}

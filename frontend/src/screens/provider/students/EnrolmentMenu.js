@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { IconButton } from '../../../components/ui';
+import { MenuButton } from '../../../components/modals/MenuButton';
 import { useConfirm } from '../../../context/DialogContext';
 import { useToast } from '../../../context/ToastContext';
 import { useDeleteEnrolment } from '../../../hooks/enrolments';
@@ -37,8 +36,7 @@ export const EnrolmentMenu = ({ student, enrolment, batch, openBatches }) => {
   const [sheetName, setSheetName] = useState(null);
   const removeEnrolment = useRemoveEnrolment(student, enrolment, batch);
   const isActive = enrolment.status === 'active';
-  const closeSheet = () => setSheetName(null);
-  const sheetProps = { student, onClose: closeSheet };
+  const sheetProps = { student, onClose: () => setSheetName(null) };
 
   const actions = [
     isActive &&
@@ -75,14 +73,7 @@ export const EnrolmentMenu = ({ student, enrolment, batch, openBatches }) => {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={`Actions for ${batch.name}`}
-        onPress={() => setSheetName('menu')}
-      />
-      {sheetName === 'menu' && (
-        <ActionSheet title={batch.name} actions={actions} onClose={closeSheet} />
-      )}
+      <MenuButton label={`Actions for ${batch.name}`} title={batch.name} actions={actions} />
       {sheetName === 'transfer' && (
         <TransferSheet enrolment={enrolment} batches={openBatches} {...sheetProps} />
       )}

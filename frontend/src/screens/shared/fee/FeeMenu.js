@@ -1,8 +1,7 @@
 import { REVERT_WINDOW_DAYS } from '@chalklane/common/fees/record';
 import { formatMoney } from '@chalklane/common/money';
 import { useState } from 'react';
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { IconButton } from '../../../components/ui';
+import { MenuButton } from '../../../components/modals/MenuButton';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DiscountSheet } from './DiscountSheet';
 import { useConfirmedChange } from './useConfirmedChange';
@@ -71,14 +70,7 @@ export const FeeMenu = ({ fee, onRemoved }) => {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <ActionSheet title={fee.studentName} actions={actions} onClose={closeSheet} />
-      )}
+      <MenuButton title={fee.studentName} actions={actions} />
       {openSheet === 'discount' && <DiscountSheet fee={fee} onClose={closeSheet} />}
       {openSheet === 'correction' && <CorrectionSheet fee={fee} onClose={closeSheet} />}
     </>
