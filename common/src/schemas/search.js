@@ -21,7 +21,7 @@ import {
 } from './fields.js';
 
 export const MIN_RADIUS_KM = 1;
-export const DEFAULT_RADIUS_KM = 10;
+const DEFAULT_RADIUS_KM = 10;
 export const MAX_RADIUS_KM = 50;
 export const MAX_QUERY_LENGTH = 120;
 
