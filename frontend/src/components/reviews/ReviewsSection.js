@@ -6,6 +6,7 @@ import { Button, ListRow, RowGroup, Section } from '../ui';
 import { RatingSummary } from './RatingSummary';
 import { ReplySheet } from './ReplySheet';
 import { ReviewCard } from './ReviewCard';
+import { WriteReviewButton } from './WriteReviewButton';
 
 const PREVIEW_COUNT = 2;
 
@@ -41,11 +42,10 @@ const LatestReviews = ({ listingId, reviews }) => {
         />
       )}
       {reviews.canReview && (
-        <Button
-          title={reviews.ownReview ? 'Edit your review' : 'Write a review'}
-          icon="create-outline"
+        <WriteReviewButton
+          listingId={listingId}
+          ownReview={reviews.ownReview}
           variant="secondary"
-          onPress={() => navigation.navigate('ReviewEditor', { listingId })}
         />
       )}
       {replyTarget && <ReplySheet review={replyTarget} onClose={() => setReplyTarget(null)} />}

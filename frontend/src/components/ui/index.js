@@ -6,6 +6,7 @@ export { Chip, ChipBar, ChipGroup, FilterChips } from './Chip';
 export { EmptyState } from './EmptyState';
 export { Fab, FAB_CLEARANCE } from './Fab';
 export { Icon, IconCircle } from './Icon';
+export { IconLine } from './IconLine';
 export { Input, InputFrame, SearchBar } from './Input';
 export { Column, Row } from './Layout';
 export { ListRow } from './ListRow';

@@ -4,12 +4,13 @@ import { List } from '../../components/lists/List';
 import { RatingSummary } from '../../components/reviews/RatingSummary';
 import { ReplySheet } from '../../components/reviews/ReplySheet';
 import { ReviewCard } from '../../components/reviews/ReviewCard';
-import { Button, Notice } from '../../components/ui';
+import { WriteReviewButton } from '../../components/reviews/WriteReviewButton';
+import { Notice } from '../../components/ui';
 import { useReviews } from '../../hooks/reviews';
 
 const ELIGIBILITY_MESSAGE = 'Only those who have joined a class here can write a review.';
 
-export const ReviewsScreen = ({ navigation, route }) => {
+export const ReviewsScreen = ({ route }) => {
   const { listingId } = route.params;
   const reviewsQuery = useReviews(listingId);
   const reviews = reviewsQuery.data;
@@ -28,11 +29,7 @@ export const ReviewsScreen = ({ navigation, route }) => {
       subtitle={reviews?.listingName}
       footer={
         reviews?.canReview && (
-          <Button
-            title={reviews.ownReview ? 'Edit your review' : 'Write a review'}
-            icon="create-outline"
-            onPress={() => navigation.navigate('ReviewEditor', { listingId })}
-          />
+          <WriteReviewButton listingId={listingId} ownReview={reviews.ownReview} />
         )
       }
     >

@@ -9,8 +9,7 @@ import { truncateText } from '@chalklane/common/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../styles/theme';
-import { Button, Card, Divider, Section, Text } from '../../ui';
-import { IconLine } from './IconLine';
+import { Button, Card, Divider, IconLine, Section, Text } from '../../ui';
 
 const MAX_UNCOLLAPSED_LENGTH = 360;
 const COLLAPSED_LENGTH = 240;

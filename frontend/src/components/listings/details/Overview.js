@@ -6,9 +6,8 @@ import { formatMoney } from '@chalklane/common/money';
 import { formatRating } from '@chalklane/common/reviews';
 import { formatCount, joinCaption } from '@chalklane/common/text';
 import { createStyles, spacing } from '../../../styles/theme';
-import { Badge, Card, Column, Icon, Row, Text } from '../../ui';
+import { Badge, Card, Column, Icon, IconLine, Row, Text } from '../../ui';
 import { VerifiedBadge } from '../../verification/VerifiedBadge';
-import { IconLine } from './IconLine';
 
 const NO_BREAK_SPACE = '\u00a0';
 

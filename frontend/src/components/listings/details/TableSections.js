@@ -3,7 +3,7 @@ import {
   getFacilityLabel,
   getSubcategoryLabel,
 } from '@chalklane/common/catalogue';
-import { formatDays, formatTimeRange } from '@chalklane/common/dates';
+import { formatDays, formatTimeRange, formatTimeZone } from '@chalklane/common/dates';
 import {
   describeOfferingScope,
   formatFee,
@@ -13,8 +13,7 @@ import {
 import { groupOfferings, listAllOfferings } from '@chalklane/common/listings/offerings';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../styles/theme';
-import { Card, Column, Row, RowGroup, Section, Text } from '../../ui';
-import { IconLine } from './IconLine';
+import { Card, Column, IconLine, Row, RowGroup, Section, Text } from '../../ui';
 
 /** Each of `rows` is `{title, caption?, value?}`. It renders nothing without rows. */
 const TableSection = ({ title, rows, valueColor, footnote }) =>
@@ -77,7 +76,7 @@ export const TimingsSection = ({ listing }) => (
       caption: label,
       value: formatTimeRange(start, end),
     }))}
-    footnote={listing.timeZone && `Times are local (${listing.timeZone.replaceAll('_', ' ')}).`}
+    footnote={listing.timeZone && `Shown in ${formatTimeZone(listing.timeZone)}.`}
   />
 );
 

@@ -1,5 +1,5 @@
 import { formatPhone } from '@chalklane/common/phone';
-import { Column, Icon, Row, Text } from '../../../components/ui';
+import { Column, IconLine } from '../../../components/ui';
 import { useAuth } from '../../../context/AuthContext';
 import { createStyles, radius, spacing } from '../../../styles/theme';
 
@@ -27,12 +27,7 @@ export const EnquiryDetails = ({ lead }) => {
   return (
     <Column gap="xs" style={styles.details}>
       {lines.map(({ icon, text }) => (
-        <Row key={icon} align="flex-start">
-          <Icon name={icon} size={16} style={styles.icon} />
-          <Text variant="small" color="muted">
-            {text}
-          </Text>
-        </Row>
+        <IconLine key={icon} icon={icon} text={text} color="muted" />
       ))}
     </Column>
   );
@@ -40,5 +35,4 @@ export const EnquiryDetails = ({ lead }) => {
 
 const useStyles = createStyles((colors) => ({
   details: { padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.mutedTint },
-  icon: { marginTop: 2 },
 }));

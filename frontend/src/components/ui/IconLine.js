@@ -1,4 +1,6 @@
-import { Icon, Row, Text } from '../../ui';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 /** A line of small text after an icon. `color` applies to both. */
 export const IconLine = ({ icon, text, color, style }) => (
