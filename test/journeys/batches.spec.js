@@ -40,6 +40,21 @@ test('acceptance check 8: converting a lead into a full batch is blocked with a 
   expect(await getLeadStatus()).toBe('converted');
 });
 
+test('a lead joins a batch that is added during its conversion', async ({ backend, openApp }) => {
+  const { provider, listing, lead } = await createThread(backend, { studentName: 'Diya' });
+  await enrolStudent(provider, await createBatch(provider, listing, { capacity: 1 }));
+  const page = await openApp({ as: provider, path: `/leads/${lead.id}/convert` });
+
+  await getButton(page, 'Add a batch').click();
+  await getField(page, 'Batch name').fill('Weekend');
+  await page.getByRole('checkbox', { name: 'Sun' }).click();
+  await getButton(page, 'Create batch').click();
+  await expect(page.getByRole('radio', { name: /Weekend/ })).toBeChecked();
+  await getButton(page, 'Add to batch').click();
+
+  await expect(getText(page, 'Diya added to Weekend')).toBeVisible();
+});
+
 test('a tutor creates a batch and moves 60 students over from a workbook', async ({
   backend,
   openApp,

@@ -1,5 +1,6 @@
 import { countFreeSeats } from '@chalklane/common/batches';
 import { leadConversionSchema } from '@chalklane/common/schemas/batches';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { BatchChoiceField } from '../../../components/batches/BatchChoiceField';
 import { getNoBatchState } from '../../../components/batches/getNoBatchState';
@@ -41,6 +42,17 @@ const BatchActions = ({ navigation, form, listingId, batches }) => {
     form.clearErrors('root');
     navigation.navigate('BatchEditor', params);
   };
+
+  const [previousIds, setPreviousIds] = useState(null);
+  const addedBatchId = previousIds && batches.find(({ id }) => !previousIds.includes(id))?.id;
+  useEffect(() => {
+    if (addedBatchId) form.setValue('batchId', addedBatchId, { shouldValidate: true });
+  }, [form, addedBatchId]);
+  const addBatch = () => {
+    setPreviousIds(batches.map(({ id }) => id));
+    openEditor({ listingId });
+  };
+
   return (
     <Column gap="sm">
       {isBatchFull && (
@@ -52,13 +64,7 @@ const BatchActions = ({ navigation, form, listingId, batches }) => {
           onPress={() => openEditor({ batchId })}
         />
       )}
-      <Button
-        variant="text"
-        size="small"
-        icon="add"
-        title="Add a batch"
-        onPress={() => openEditor({ listingId })}
-      />
+      <Button variant="text" size="small" icon="add" title="Add a batch" onPress={addBatch} />
     </Column>
   );
 };
