@@ -17,17 +17,16 @@ const getSyncChip = (page) => getButton(page, /pending sync/);
 const pollStoredMarks = (backend, { provider, listing, batch }) =>
   expect.poll(() => getMarksByName(provider, batch, getToday(backend.context, listing.timeZone)));
 
-/** Waits until the listings, the batches and their months are stored on the device. */
-const waitForPrefetch = (page) =>
-  page.waitForFunction(() =>
-    ['"attendance","batch"', '"batches","list"', '"listings","own"'].every((part) =>
-      Object.keys(localStorage).some((key) => key.includes(part)),
-    ),
+/** Waits until a query whose key holds each of `keyParts` is stored on the device. */
+const waitForCachedKeys = (page, keyParts) =>
+  page.waitForFunction(
+    (parts) => parts.every((part) => Object.keys(localStorage).some((key) => key.includes(part))),
+    keyParts,
   );
 
 const openDashboard = async (openApp, { provider }, options) => {
   const page = await openApp({ as: provider, ...options });
-  await waitForPrefetch(page);
+  await waitForCachedKeys(page, ['"attendance","batch"', '"batches","list"', '"listings","own"']);
   return page;
 };
 
@@ -115,6 +114,21 @@ test('a register opens offline on a day and in a month that began after the last
   await takeRegister(page);
   await unblockApi();
   await pollStoredMarks(backend, records).toEqual(EXPECTED_MARKS);
+});
+
+test('holidays and notifications that were never opened are readable offline', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openDashboard(openApp, await createClass(backend));
+  await waitForCachedKeys(page, ['"holidays"', '"feed"']);
+  await blockApi(page, backend);
+
+  await getButton(page, 'All registers').click();
+  await getButton(page, 'Holidays').click();
+  await expect(getText(page, 'No holidays yet')).toBeVisible();
+  await page.goto('/notifications');
+  await expect(getText(page, 'No notifications yet')).toBeVisible();
 });
 
 test('marks queued before a 401 are stored after the next sign-in', async ({

@@ -39,7 +39,7 @@ export const useLeads = (filters) => usePagedQuery(getLeadsOptions(filters));
 export const prefetchLeadData = (queryClient) =>
   Promise.all(
     [{}, { status: 'new' }].map((filters) =>
-      queryClient.prefetchInfiniteQuery(createPagedOptions(getLeadsOptions(filters))),
+      queryClient.infiniteQuery(createPagedOptions(getLeadsOptions(filters))),
     ),
   );
 

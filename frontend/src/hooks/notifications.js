@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import * as notificationsApi from '../api/notifications';
-import { useInvalidatingMutation, usePagedQuery } from './queryHelpers';
+import { createPagedOptions, useInvalidatingMutation, usePagedQuery } from './queryHelpers';
 
 const NO_UNREAD = { threadCount: 0, notificationCount: 0 };
 const SETTINGS_KEY = ['notificationSettings'];
@@ -17,8 +17,15 @@ export const useUnreadCounts = () =>
     queryFn: notificationsApi.getUnreadCounts,
   }).data ?? NO_UNREAD;
 
-export const useNotifications = () =>
-  usePagedQuery({ queryKey: notificationKeys.feed, fetchPage: notificationsApi.listNotifications });
+const FEED_OPTIONS = {
+  queryKey: notificationKeys.feed,
+  fetchPage: notificationsApi.listNotifications,
+};
+
+export const useNotifications = () => usePagedQuery(FEED_OPTIONS);
+
+export const prefetchNotificationData = (queryClient) =>
+  queryClient.infiniteQuery(createPagedOptions(FEED_OPTIONS));
 
 export const useMarkNotificationRead = () =>
   useInvalidatingMutation(notificationsApi.markNotificationRead, [notificationKeys.all]);

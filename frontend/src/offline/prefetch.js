@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useAuth } from '../context/AuthContext';
 import { prefetchBatchData } from '../hooks/batches';
 import { prefetchLeadData } from '../hooks/leads';
+import { prefetchNotificationData } from '../hooks/notifications';
 import { useHasFirstScreenLoaded } from '../hooks/useHasFirstScreenLoaded';
 import { attendanceKeys, prefetchAttendanceData } from './attendanceCache';
 import { prefetchFeeData } from './feeCache';
@@ -16,6 +17,7 @@ const PREFETCHERS = [
   prefetchFeeData,
   prefetchListingData,
   prefetchLeadData,
+  prefetchNotificationData,
 ];
 
 const PREFETCH_INTERVAL_MS = 5 * MINUTE_MS;
