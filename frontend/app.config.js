@@ -7,14 +7,27 @@ const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 const APPLICATION_ID = 'app.chalklane';
 
-// Prebuild throws if Firebase's plugins are listed without the Google services files.
+// Prebuild throws if Firebase's plugins are listed without the platform's Google services file.
 const firebasePlugins =
-  GOOGLE_SERVICES_JSON && GOOGLE_SERVICE_INFO_PLIST
+  GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST
     ? [
+        // Firebase's Swift packages refuse static linkage, so CocoaPods installs it instead.
         ['@react-native-firebase/app', { ios: { disableSPM: true } }],
         '@react-native-firebase/crashlytics',
+        [
+          'expo-build-properties',
+          { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+        ],
       ]
     : [];
+
+// Expo's template and libraries declare these. The system's pickers need no storage permission.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+];
 
 // Asset paths start at the parent directory so that they resolve from every workspace.
 export default {
@@ -26,17 +39,26 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: '../frontend/assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, googleServicesFile: GOOGLE_SERVICE_INFO_PLIST },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: GOOGLE_SERVICE_INFO_PLIST,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: '../frontend/assets/adaptive-icon.png',
       backgroundColor: PALETTES.light.board,
     },
   },
   extra: {
+    hasFirebase: {
+      android: Boolean(GOOGLE_SERVICES_JSON),
+      ios: Boolean(GOOGLE_SERVICE_INFO_PLIST),
+    },
     hasMapKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
   },
   plugins: [
@@ -48,7 +70,6 @@ export default {
         backgroundColor: PALETTES.light.board,
       },
     ],
-    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',
@@ -57,6 +78,7 @@ export default {
           'Chalklane uses your location to find classes near you and to place your listing.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     [
@@ -75,6 +97,7 @@ export default {
         iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
       },
     ],
+    '@chalklane/frontend/plugins/withLeftToRightLayout.cjs',
     '@chalklane/frontend/plugins/withStorageLimit.cjs',
     ...firebasePlugins,
   ],

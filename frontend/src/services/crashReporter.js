@@ -1,17 +1,18 @@
-import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 /**
  * @typedef {object} CrashReporter
  * @property {(error: Error) => void} recordError
  */
 
-// Creating the instance installs the handler for uncaught errors. A build without the Google
-// services files has no Firebase app, and drops its reports.
-const crashlytics = getApps().length > 0 ? getCrashlytics() : null;
+/** @returns {CrashReporter} one that drops its reports, in a build without a Google services file */
+export const createCrashReporter = () => {
+  if (!Constants.expoConfig?.extra?.hasFirebase[Platform.OS]) return { recordError: () => {} };
 
-export const crashReporter = {
-  recordError(error) {
-    if (crashlytics) recordError(crashlytics, error);
-  },
+  // Required here because the package needs its native module, which such a build does not link.
+  const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics');
+  // Creating the instance installs the handler for uncaught errors.
+  const crashlytics = getCrashlytics();
+  return { recordError: (error) => recordError(crashlytics, error) };
 };

@@ -1,4 +1,4 @@
-import { crashReporter } from './crashReporter';
+import { createCrashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { map } from './map';
@@ -8,7 +8,7 @@ import { tokenStore } from './tokenStore';
 /** @type {Services} */
 export const phoneServices = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
-  crashReporter,
+  crashReporter: createCrashReporter(),
   DateTimePicker,
   files,
   map,
