@@ -12,7 +12,7 @@ const DEV_SOURCE = /^\/?(dev|test|frontend\/test)\//;
 // Hermes's bytecode compiler has no build for Linux on Arm.
 execFileSync('npx', ['expo', 'export', '--no-bytecode', '--source-maps'], {
   cwd: FRONTEND_DIRECTORY,
-  env: { ...process.env, ...EXPO_ENVIRONMENT },
+  env: { EXPO_PUBLIC_API_URL: 'https://api.chalklane.test', ...process.env, ...EXPO_ENVIRONMENT },
   stdio: 'inherit',
 });
 
