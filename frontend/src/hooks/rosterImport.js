@@ -1,23 +1,15 @@
 import { MAX_IMPORT_BYTES } from '@chalklane/common/schemas/rosterImport';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { getDocumentAsync } from 'expo-document-picker';
 import * as batchesApi from '../api/batches';
 import { useServices } from '../context/ServicesContext';
+import { pickDocument } from '../services/documents';
 import { useRosterMutation } from './batches';
 import { TRANSIENT_QUERY } from './queryHelpers';
 
 /** @typedef {{uri?: string, text?: string, fileName: string, mimeType?: string}} ImportSource */
 
-const pickRosterFile = async () => {
-  // Android's file providers label CSV in many ways, so a type filter would grey out valid files.
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*' });
-  if (canceled) return null;
-  const [{ uri, name, mimeType, size }] = assets;
-  if (size > MAX_IMPORT_BYTES) {
-    throw new Error('That file is over 2 MB. Copy the students into a new one and try again.');
-  }
-  return { uri, fileName: name, mimeType };
-};
+// Android's file providers label CSV in many ways, so a type filter would grey out valid files.
+const pickRosterFile = () => pickDocument({ mimeTypes: ['*/*'], maxBytes: MAX_IMPORT_BYTES });
 
 /** A mutation that resolves to an ImportSource, or to null if the picker was cancelled. */
 export const usePickRosterFile = () => useMutation({ mutationFn: pickRosterFile });
