@@ -1,8 +1,8 @@
-import NativePicker from '@react-native-community/datetimepicker';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { Sheet } from '../components/modals/Sheet';
 import { Button, Column } from '../components/ui';
 import { useColors } from '../styles/theme';
@@ -18,39 +18,41 @@ import { useColors } from '../styles/theme';
  * @property {() => void} onCancel
  */
 
-export const DateTimePicker = ({ mode, title, value, minimum, maximum, onConfirm, onCancel }) => {
-  const colors = useColors();
-  const [selection, setSelection] = useState(() =>
-    parseISO(mode === 'date' ? value : `2000-01-01T${value}`),
+/** The library's component would reset the open dialog to `value` whenever its parent renders. */
+const AndroidDialog = ({ pickerProps, onConfirm, onCancel }) => {
+  const { mode } = pickerProps;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      onValueChange: (_event, date) => onConfirm(date),
+      onDismiss: onCancel,
+    }),
   );
-  const confirmSelection = (date) =>
-    onConfirm(format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
-  const pickerProps = {
-    mode,
-    value: selection,
-    minimumDate: minimum ? parseISO(minimum) : undefined,
-    maximumDate: maximum ? parseISO(maximum) : undefined,
-  };
+  useEffect(() => {
+    Keyboard.dismiss();
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+  return null;
+};
 
-  if (Platform.OS === 'android') {
-    return (
-      <NativePicker
-        {...pickerProps}
-        onValueChange={(_event, date) => confirmSelection(date)}
-        onDismiss={onCancel}
-      />
-    );
-  }
+const IosSheet = ({ title, pickerProps, onConfirm, onCancel }) => {
+  const colors = useColors();
+  const [selection, setSelection] = useState(pickerProps.value);
   return (
     <Sheet
       title={title}
+      isPadded={false}
       onClose={onCancel}
-      footer={<Button title="Done" onPress={() => confirmSelection(selection)} />}
+      footer={<Button title="Done" onPress={() => onConfirm(selection)} />}
     >
       <Column align="center">
         <NativePicker
           {...pickerProps}
-          display={mode === 'date' ? 'inline' : 'spinner'}
+          value={selection}
+          display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
           accentColor={colors.primary}
           onValueChange={(_event, date) => setSelection(date)}
         />
@@ -58,3 +60,26 @@ export const DateTimePicker = ({ mode, title, value, minimum, maximum, onConfirm
     </Sheet>
   );
 };
+
+const PlatformPicker = Platform.OS === 'android' ? AndroidDialog : IosSheet;
+
+/** iOS shows the nearest date within the bounds, but sends no event for it. */
+const clampDate = (date, minimum, maximum) => {
+  if (minimum && date < minimum) return minimum;
+  if (maximum && date > maximum) return maximum;
+  return date;
+};
+
+export const DateTimePicker = ({ mode, title, value, minimum, maximum, onConfirm, onCancel }) => (
+  <PlatformPicker
+    title={title}
+    pickerProps={{
+      mode,
+      value: parseISO(mode === 'date' ? clampDate(value, minimum, maximum) : `2000-01-01T${value}`),
+      minimumDate: minimum ? parseISO(minimum) : undefined,
+      maximumDate: maximum ? parseISO(maximum) : undefined,
+    }}
+    onConfirm={(date) => onConfirm(format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'))}
+    onCancel={onCancel}
+  />
+);

@@ -17,9 +17,12 @@ export const startConnectivityMonitor = (apiUrl) => {
   const removeErrorListener = addErrorListener((error) => {
     if (!error.status && onlineManager.isOnline()) NetInfo.refresh();
   });
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    // iOS reports 'inactive' under a permission dialog or the Control Centre, with the app in view.
+    focusManager.setFocused(state !== 'background');
+    // A suspended app misses network changes, and its last probe may have been cut off.
+    if (state === 'active') NetInfo.refresh();
+  });
 
   return () => {
     removeNetworkListener();

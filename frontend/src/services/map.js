@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useColors, useIsDarkMode } from '../styles/theme';
@@ -31,6 +31,7 @@ import { useColors, useIsDarkMode } from '../styles/theme';
  */
 
 const MOVE_DURATION_MS = 300;
+const MARKER_TRACKING_MS = 1000;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const CIRCLE_FILL_ALPHA = '14';
 
@@ -53,6 +54,30 @@ const toMapRegion = (nativeRegion) => ({
   // The library subtracts west from east, which is negative across the antimeridian.
   lngSpan: (nativeRegion.longitudeDelta + 360) % 360,
 });
+
+/**
+ * A marker that never tracks its content can be rasterized before it is laid out, and stay blank.
+ * One that always does is redrawn on every frame.
+ */
+const RasterizedMarker = ({ marker, zIndex }) => {
+  const [isTracking, setIsTracking] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTracking(false), MARKER_TRACKING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Marker
+      accessibilityLabel={marker.label}
+      coordinate={toCoordinate(marker)}
+      anchor={CENTER_ANCHOR}
+      zIndex={zIndex}
+      tracksViewChanges={isTracking}
+      onPress={() => marker.onPress?.()}
+    >
+      <View collapsable={false}>{marker.content}</View>
+    </Marker>
+  );
+};
 
 const MapView = ({
   ref,
@@ -104,17 +129,7 @@ const MapView = ({
           />
         )}
         {markers.map((marker, index) => (
-          <Marker
-            key={marker.key}
-            accessibilityLabel={marker.label}
-            coordinate={toCoordinate(marker)}
-            anchor={CENTER_ANCHOR}
-            zIndex={index}
-            tracksViewChanges={false}
-            onPress={() => marker.onPress?.()}
-          >
-            <View collapsable={false}>{marker.content}</View>
-          </Marker>
+          <RasterizedMarker key={`${colorScheme}:${marker.key}`} marker={marker} zIndex={index} />
         ))}
       </NativeMapView>
     </View>
