@@ -15,7 +15,12 @@ export const PortalProvider = ({ children }) => {
         {children}
       </View>
       {[...portals].map(([id, content], index) => (
-        <View key={id} style={StyleSheet.absoluteFill} aria-hidden={index < portals.size - 1}>
+        <View
+          key={id}
+          style={StyleSheet.absoluteFill}
+          collapsable={false}
+          aria-hidden={index < portals.size - 1}
+        >
           {content}
         </View>
       ))}
@@ -23,7 +28,10 @@ export const PortalProvider = ({ children }) => {
   );
 };
 
-/** `children` see the app-level contexts only, not those of the screen that renders the Portal. */
+/**
+ * `children` see the app-level contexts only, not those of the screen that renders the Portal, and
+ * receive new props one commit later. A text input among them must hold its own text.
+ */
 export const Portal = ({ children }) => {
   const id = useId();
   const setPortals = useContext(PortalContext);

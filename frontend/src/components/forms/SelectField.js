@@ -45,7 +45,7 @@ export const SelectField = ({ form, name, label, options, ...fieldProps }) => {
 
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={String(selectedIndex)}
       onValueChange={(_value, index) => field.onChange(options[index].value)}

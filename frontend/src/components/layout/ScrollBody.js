@@ -1,13 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { FAB_CLEARANCE } from '../ui';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { useRefreshControl } from './useRefreshControl';
 
 /** A screen's padded, scrolling content. Pulling down refetches `query`, if one is given. */
 export const ScrollBody = ({ query, gap = 'lg', hasFab, ...props }) => (
-  <ScrollView
-    tabIndex={0}
-    keyboardShouldPersistTaps="handled"
+  <KeyboardScrollView
     refreshControl={useRefreshControl(query)}
     contentContainerStyle={[styles.content, { gap: spacing[gap] }, hasFab && styles.aboveFab]}
     {...props}

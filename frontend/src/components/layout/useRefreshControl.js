@@ -21,6 +21,7 @@ export const useRefreshControl = (query) => {
       onRefresh={refreshQuery}
       tintColor={colors.primary}
       colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
     />
   );
 };

@@ -1,37 +1,28 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import {
-  Animated,
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { Animated, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal } from '../../context/PortalContext';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createStyles } from '../../styles/theme';
 
 const ENTRY_DURATION_MS = 160;
 const ENTRY_OFFSET = 32;
 
-const useHardwareBack = (onBack) => {
-  // Subscribing once keeps the newest overlay's handler on top of BackHandler's stack.
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+/** A portal is drawn above every screen, so it would cover the one that a deep link opens. */
+const useScreenBlur = (onBlur) => {
+  const navigation = useContext(NavigationContext);
+  const handleBlur = useEffectEvent(onBlur);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 };
 
 /** The base of Sheet and Dialog. The scrim, Android's back button and VoiceOver's escape close it. */
 export const Overlay = ({ label, justify, onClose, style, children }) => {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   useHardwareBack(onClose);
+  useScreenBlur(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -44,7 +35,11 @@ export const Overlay = ({ label, justify, onClose, style, children }) => {
 
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: justify }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { justifyContent: justify }]}
+      >
         <Pressable
           accessible={false}
           focusable={false}

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../styles/theme';
+import { KeyboardScrollView } from '../layout/KeyboardScrollView';
 import { Column, IconButton, Row, Text } from '../ui';
 import { Overlay } from './Overlay';
 
@@ -21,13 +22,9 @@ export const Sheet = ({ title, onClose, footer, isTall, isPadded = true, childre
         </Text>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </Row>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isPadded && styles.padded]}
-      >
+      <KeyboardScrollView contentContainerStyle={[styles.content, isPadded && styles.padded]}>
         {children}
-      </ScrollView>
+      </KeyboardScrollView>
       {footer && (
         <Column gap="sm" style={styles.footer}>
           {footer}

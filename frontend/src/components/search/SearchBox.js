@@ -1,7 +1,9 @@
 import { MAX_QUERY_LENGTH } from '@chalklane/common/schemas/search';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useRecentSearches } from '../../hooks/search';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { Toolbar } from '../layout';
 import { SearchBar } from '../ui';
 import { Suggestions } from './Suggestions';
@@ -14,6 +16,8 @@ export const SearchBox = ({ text = '', onSearch, children }) => {
   const { addRecentSearch } = useRecentSearches();
   const [draft, setDraft] = useState(null);
   const trimmedDraft = draft?.trim();
+  const isFocused = useIsFocused();
+  useHardwareBack(() => setDraft(null), isFocused && Boolean(trimmedDraft));
 
   const changeDraft = (nextDraft) => {
     setDraft(nextDraft === '' ? null : nextDraft);

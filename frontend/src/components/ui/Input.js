@@ -56,29 +56,47 @@ export const Input = ({
   );
 };
 
-export const SearchBar = ({ value, onChangeText, placeholder, ...props }) => (
-  <Input
-    icon="search-outline"
-    label={placeholder}
-    placeholder={placeholder}
-    value={value}
-    onChangeText={onChangeText}
-    enterKeyHint="search"
-    autoCorrect={false}
-    maxLength={100}
-    trailing={
-      value !== '' && (
-        <IconButton
-          icon="close-circle"
-          color="muted"
-          label="Clear search"
-          onPress={() => onChangeText('')}
-        />
-      )
-    }
-    {...props}
-  />
-);
+/**
+ * Holds its own copy of `value`, which reaches a sheet one commit after the keystroke. A native
+ * input would revert its text in between, which moves the cursor and breaks word composition.
+ */
+export const SearchBar = ({ value, onChangeText, placeholder, ...props }) => {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  const changeText = (nextText) => {
+    setText(nextText);
+    onChangeText(nextText);
+  };
+
+  return (
+    <Input
+      icon="search-outline"
+      label={placeholder}
+      placeholder={placeholder}
+      value={text}
+      onChangeText={changeText}
+      enterKeyHint="search"
+      autoCorrect={false}
+      maxLength={100}
+      trailing={
+        text !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="muted"
+            label="Clear search"
+            onPress={() => changeText('')}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+};
 
 const useStyles = createStyles((colors) => ({
   frame: {

@@ -7,6 +7,7 @@ export const ProgressBar = ({ percent, label, tone = 'primary' }) => {
   const backgroundColor = useColors()[tone];
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
