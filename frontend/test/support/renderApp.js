@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../App';
@@ -20,7 +21,7 @@ export const buildUser = (role, fields) => ({
 });
 
 /** Renders the whole app with the phone's services, at the deep link `path`, on the in-memory API. */
-export const renderApp = async ({ user, path, handlers, services } = {}) => {
+export const renderApp = async ({ user, path, linkDelayMs = 0, handlers, services } = {}) => {
   const server = createInMemoryServer(user, handlers);
   const realtime = new LocalRealtime();
   const tokenStore = {
@@ -29,7 +30,9 @@ export const renderApp = async ({ user, path, handlers, services } = {}) => {
     clearToken: jest.fn(),
   };
   if (user) await storeUser(user);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `chalklane:/${path}` : null);
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockImplementation(() => setTimeout(linkDelayMs, path ? `chalklane:/${path}` : null));
   render(
     <App
       services={{
