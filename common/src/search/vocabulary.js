@@ -97,7 +97,7 @@ export const AMBIGUOUS_PHRASES = indexPhrases([
   ...definePhrases('mode', 'home_visit', ['home']),
 ]);
 
-export const PHRASE_WORDS = new Set([...PHRASES.keys()].flatMap((text) => text.split(' ')));
+const PHRASE_WORDS = new Set([...PHRASES.keys()].flatMap((text) => text.split(' ')));
 
 /** Every word that the parser knows. Any other is a misspelling or part of a provider's name. */
 export const KNOWN_WORDS = new Set([...PHRASE_WORDS, ...STOP_WORDS, ...GENERIC_WORDS]);
