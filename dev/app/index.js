@@ -7,8 +7,10 @@ import { DemoPanel } from './DemoPanel';
 import { localPushServices, PushBanner } from './localPush';
 
 // Each module fails to load on the other's platform, so only one of them is evaluated.
-const { platformServices } =
-  Platform.OS === 'web' ? require('./browser/services') : require('./phoneServices');
+const platformServices =
+  Platform.OS === 'web'
+    ? require('./browser/services').platformServices
+    : require('./phoneServices').platformServices;
 
 const services = {
   // Browser tests set CHALKLANE_API_URL, so that one build can reach each test's own server.
