@@ -25,3 +25,11 @@ test('listings with one name in one area still get distinct labels', () => {
   const labels = listLabels([{}, {}, { category: 'hobby' }, { name: 'Raga' }]);
   assert.equal(new Set(labels).size, 4);
 });
+
+test('branches whose names end with their area are labelled by area', () => {
+  const labels = listLabels([
+    { name: 'Vidya, Jayanagar' },
+    { name: 'Vidya Hebbal', locality: 'Hebbal, Bengaluru' },
+  ]);
+  assert.deepEqual(labels, ['Jayanagar', 'Hebbal']);
+});
