@@ -1,6 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -40,6 +41,14 @@ jest.mock('react-native-maps', () => ({
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// A transient query's garbage-collection timer would keep Jest's process alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(() => AsyncStorage.clear());
 
