@@ -7,6 +7,8 @@ export const radius = { control: 8, card: 12, sheet: 20, round: 999 };
 
 export const TOUCH_TARGET = 44;
 
+export const HEADER_HEIGHT = 60;
+
 export const getShadow = (colors) => ({ boxShadow: `0 1px 4px ${colors.shadow}` });
 
 export const useIsDarkMode = () => useColorScheme() === 'dark';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../styles/theme';
+import { HEADER_HEIGHT, spacing } from '../../styles/theme';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { Column, IconButton, Row, Text } from '../ui';
 
@@ -43,7 +43,7 @@ export const Header = ({ title, subtitle, titleControl, leading, actions, isTabR
 };
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   leading: { marginRight: spacing.sm },
   withoutBackButton: { paddingLeft: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, getShadow, radius, spacing } from '../../styles/theme';
+import { createStyles, getShadow, HEADER_HEIGHT, radius, spacing } from '../../styles/theme';
 import { Icon, Row, Text } from '../ui';
 
 const KIND_ICONS = {
@@ -10,7 +10,7 @@ const KIND_ICONS = {
   error: 'alert-circle',
 };
 
-/** Shown through `useToast`. It sits at the top, where the keyboard cannot cover it. */
+/** Shown through `useToast`. It sits under the header, where the keyboard cannot cover it. */
 export const Toast = ({ message, kind }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -20,7 +20,7 @@ export const Toast = ({ message, kind }) => {
   }, [message]);
 
   return (
-    <Row role="status" style={[styles.toast, { top: insets.top + spacing.sm }]}>
+    <Row role="status" style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
       <Icon name={KIND_ICONS[kind]} color="background" />
       <Text variant="smallStrong" color="background">
         {message}
