@@ -13,25 +13,23 @@ const EXPORTS_PER_USER = {
   message: 'You can download your data five times an hour. Please try again later.',
 };
 
-/** Calls `functionName` of each domain's `personalData.js` that exports it, and lists the results. */
-const callDomains = async (functionName, context, user) => {
-  const results = [];
-  for (const module of await importDomainModules('personalData.js')) {
-    if (module[functionName]) results.push(await module[functionName](context, user));
-  }
-  return results;
-};
+/** Lists the function `name` of each domain's `personalData.js` that exports one. */
+const listDomainFunctions = async (name) =>
+  (await importDomainModules('personalData.js')).map((module) => module[name]).filter(Boolean);
+
+const readFromDomains = async (name, context, user) =>
+  Promise.all((await listDomainFunctions(name)).map((readData) => readData(context, user)));
 
 /** Returns a JSON stream, so that an institute's years of marks and fees never sit in memory. */
 export const exportAccount = async (context, user) => {
   await consumeRateLimit(context, EXPORTS_PER_USER, user.id);
-  const sections = await callDomains('exportPersonalData', context, user);
+  const sections = await readFromDomains('exportPersonalData', context, user);
   return streamJson(Object.assign({ exportedAt: context.clock.now() }, ...sections));
 };
 
 /** Lists what a deletion would remove, as phrases such as "3 reviews". */
 export const describeDeletion = async (context, user) =>
-  (await callDomains('countPersonalData', context, user))
+  (await readFromDomains('countPersonalData', context, user))
     .flat()
     .filter(({ count }) => count > 0)
     .map(({ count, singular, plural }) => formatCount(count, singular, plural));
@@ -39,7 +37,9 @@ export const describeDeletion = async (context, user) =>
 /** Runs in the caller's transaction. The lock stops new rows from referring to the user meanwhile. */
 export const deleteAccount = async (context, user) => {
   await lockUser(context, user.id);
-  await callDomains('deletePersonalData', context, user);
+  for (const deleteData of await listDomainFunctions('deletePersonalData')) {
+    await deleteData(context, user);
+  }
   await deleteUser(context, user.id);
 };
 
