@@ -1,4 +1,4 @@
-import { createThread } from '../factories/leads.js';
+import { createParties, createThread } from '../factories/leads.js';
 import { createProvider } from '../factories/users.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton, getField, getText, openTab } from '../support/screen.js';
@@ -58,10 +58,11 @@ test('a slow API shows a spinner, then a Retry that loads the screen', async ({
   backend,
   openApp,
 }) => {
-  const page = await openApp({ as: await createProvider(backend), path: '/more' });
-  await page.route(`${backend.url}/notifications*`, () => {}, { times: 1 });
-  await getButton(page, /^Notifications/).click();
+  const { listing } = await createParties(backend);
+  const page = await openApp();
+  await page.route(`${backend.url}/listings/${listing.id}`, () => {}, { times: 1 });
+  await page.goto(`/listings/${listing.id}`);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await getButton(page, 'Retry').click();
-  await expect(getButton(page, 'Retry').or(page.getByRole('progressbar'))).toBeHidden();
+  await expect(getText(page, listing.name)).toBeVisible();
 });
