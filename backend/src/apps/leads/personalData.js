@@ -13,7 +13,7 @@ const exportLead = (user, lead) => ({
 });
 
 export const exportPersonalData = async ({ db }, user) => {
-  const leads = await queries.listLeads(db, user.id);
+  const leads = await queries.listLeads(db, user);
   const messages = await queries.listMessages(
     db,
     leads.map(({ id }) => id),

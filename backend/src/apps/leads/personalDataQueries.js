@@ -1,11 +1,11 @@
 import { countRows } from '../../platform/database.js';
 import { selectOwnedListingIds } from '../../platform/ownership.js';
-import { filterByParty, selectLeads } from './queries.js';
+import { selectLeads } from './queries.js';
 
-export const listLeads = (db, userId) =>
+export const listLeads = (db, user) =>
   selectLeads(db)
     .select({ learnerPhone: db.raw('case when l.share_phone then learner.phone end') })
-    .modify(filterByParty, userId)
+    .where(user.role === 'provider' ? 'listing.ownerId' : 'l.learnerId', user.id)
     .orderBy('l.createdAt');
 
 export const listMessages = (db, leadIds) =>
