@@ -24,3 +24,9 @@ export const textVariants = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 18 },
 };
+
+/**
+ * The most that the phone's text size setting multiplies a text by. `compact` is for items side
+ * by side that cannot wrap, and `grid` for a cell of fixed size.
+ */
+export const maxFontScales = { content: 2, compact: 1.4, grid: 1.2 };
