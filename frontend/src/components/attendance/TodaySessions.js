@@ -4,7 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTodaySessions } from '../../hooks/attendance';
 import { useBatchListingCaption } from '../../hooks/listingScope';
 import { createStyles, radius, spacing } from '../../styles/theme';
-import { Badge, Column, ListRow, RowGroup, Section, Text } from '../ui';
+import { maxFontScales } from '../../styles/typography';
+import { Badge, Column, ListRow, MaxFontScale, RowGroup, Section, Text } from '../ui';
 
 const MAX_DASHBOARD_SESSIONS = 5;
 
@@ -49,21 +50,23 @@ export const SessionList = ({ sessions }) => {
   const navigation = useNavigation();
   const getListingCaption = useBatchListingCaption();
   return (
-    <RowGroup>
-      {sessions.length === 0 && (
-        <ListRow icon="cafe-outline" tone="muted" title="No classes today" />
-      )}
-      {sessions.map((session) => (
-        <ListRow
-          key={session.batchId}
-          leading={<StartTime time={session.start} />}
-          title={session.batchName}
-          subtitle={joinCaption([getListingCaption(session.batchId), describeSession(session)])}
-          trailing={<SessionStatus session={session} />}
-          onPress={() => navigation.push('Attendance', { batchId: session.batchId })}
-        />
-      ))}
-    </RowGroup>
+    <MaxFontScale value={maxFontScales.compact}>
+      <RowGroup>
+        {sessions.length === 0 && (
+          <ListRow icon="cafe-outline" tone="muted" title="No classes today" />
+        )}
+        {sessions.map((session) => (
+          <ListRow
+            key={session.batchId}
+            leading={<StartTime time={session.start} />}
+            title={session.batchName}
+            subtitle={joinCaption([getListingCaption(session.batchId), describeSession(session)])}
+            trailing={<SessionStatus session={session} />}
+            onPress={() => navigation.push('Attendance', { batchId: session.batchId })}
+          />
+        ))}
+      </RowGroup>
+    </MaxFontScale>
   );
 };
 

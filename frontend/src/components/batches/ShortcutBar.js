@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { IconCircle, Row, Text, Touchable } from '../ui';
 
 /** A row of labelled icons. Each of `shortcuts` is `{label, icon, tone, onPress}`; falsy ones are skipped. */
@@ -8,7 +9,7 @@ export const ShortcutBar = ({ shortcuts }) => (
     {shortcuts.filter(Boolean).map(({ label, icon, tone, onPress }) => (
       <Touchable key={label} onPress={onPress} style={styles.shortcut}>
         <IconCircle name={icon} tone={tone} />
-        <Text variant="captionStrong" align="center">
+        <Text variant="captionStrong" align="center" maxFontSizeMultiplier={maxFontScales.compact}>
           {label}
         </Text>
       </Touchable>

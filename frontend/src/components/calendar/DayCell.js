@@ -2,10 +2,10 @@ import { DAY_STATUSES } from '@chalklane/common/attendance/dayStatuses';
 import { formatDate } from '@chalklane/common/dates';
 import { View } from 'react-native';
 import { createStyles, radius, spacing, TOUCH_TARGET, useColors } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { Icon, Text, Touchable } from '../ui';
 
 const ICON_SIZE = 14;
-const MAX_FONT_SCALE = 1.2;
 const UNTINTED_STATUSES = ['none', 'upcoming'];
 
 /**
@@ -31,14 +31,18 @@ export const DayCell = ({ date, status, heading, isToday, isSelected, onSelect }
       ]}
     >
       {heading && (
-        <Text variant="caption" color={getColor('muted')} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="caption"
+          color={getColor('muted')}
+          maxFontSizeMultiplier={maxFontScales.grid}
+        >
           {heading}
         </Text>
       )}
       <Text
         variant={status === 'none' && !isSelected ? 'small' : 'smallStrong'}
         color={getColor(status === 'none' ? 'muted' : 'text')}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.grid}
       >
         {Number(date.slice(8))}
       </Text>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, useColors } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { Column, Row, Text } from '../ui';
 
 const PLOT_HEIGHT = 88;
@@ -16,7 +17,11 @@ export const BarChart = ({ title, bars, maxValue, tone = 'primary' }) => {
     <Row accessible role="img" aria-label={`${title}. ${description}`} align="flex-end" gap="xs">
       {bars.map(({ label, value, valueLabel }) => (
         <Column key={label} fill gap="xs" align="center">
-          <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="captionStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.grid}
+          >
             {valueLabel}
           </Text>
           <View
@@ -28,7 +33,12 @@ export const BarChart = ({ title, bars, maxValue, tone = 'primary' }) => {
               },
             ]}
           />
-          <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.grid}
+          >
             {label}
           </Text>
         </Column>

@@ -4,7 +4,8 @@ import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { spacing, TOUCH_TARGET } from '../../styles/theme';
-import { Avatar, Button, Card, Column, Row, Text, Touchable } from '../ui';
+import { maxFontScales } from '../../styles/typography';
+import { Avatar, Button, Card, Column, MaxFontScale, Row, Text, Touchable } from '../ui';
 import { FeeBadges } from './FeeBadges';
 
 /** A record in a list. With `onPay`, an unpaid one offers "Mark paid". */
@@ -22,7 +23,11 @@ export const FeeCard = ({ fee, showsStudent = true, listingCaption, onPay }) => 
                   {showsStudent ? fee.studentName : (fee.note ?? 'Fee')}
                 </Text>
               </Column>
-              <Text variant="bodyStrong" style={styles.amount}>
+              <Text
+                variant="bodyStrong"
+                maxFontSizeMultiplier={maxFontScales.compact}
+                style={styles.amount}
+              >
                 {formatMoney(getHeadlineAmount(fee), fee.currency)}
               </Text>
             </Row>
@@ -37,18 +42,20 @@ export const FeeCard = ({ fee, showsStudent = true, listingCaption, onPay }) => 
           </Column>
         </Row>
       </Touchable>
-      <Row gap="xs" style={styles.footer}>
-        <FeeBadges fill fee={fee} style={styles.badges} />
-        {onPay && fee.balance > 0 && (
-          <Button
-            variant="text"
-            size="small"
-            title="Mark paid"
-            aria-label={`Mark paid: ${fee.studentName}`}
-            onPress={() => onPay(fee)}
-          />
-        )}
-      </Row>
+      <MaxFontScale value={maxFontScales.compact}>
+        <Row gap="xs" style={styles.footer}>
+          <FeeBadges fill fee={fee} style={styles.badges} />
+          {onPay && fee.balance > 0 && (
+            <Button
+              variant="text"
+              size="small"
+              title="Mark paid"
+              aria-label={`Mark paid: ${fee.studentName}`}
+              onPress={() => onPay(fee)}
+            />
+          )}
+        </Row>
+      </MaxFontScale>
     </Card>
   );
 };

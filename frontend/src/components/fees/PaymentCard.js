@@ -3,7 +3,8 @@ import { formatMoney } from '@chalklane/common/money';
 import { joinCaption } from '@chalklane/common/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Text, Touchable } from '../ui';
+import { maxFontScales } from '../../styles/typography';
+import { Card, MaxFontScale, Row, Text, Touchable } from '../ui';
 import { ReceiptButton } from './ReceiptButton';
 
 /** A learner's past payment, with its receipt. */
@@ -19,14 +20,16 @@ export const PaymentCard = ({ payment }) => {
           <Text variant="bodyStrong" color="success">
             {formatMoney(payment.amount, payment.currency)} paid
           </Text>
-          <Text variant="small" numberOfLines={2}>
+          <Text variant="small">
             {joinCaption([payment.studentName, payment.note ?? payment.batchName])}
           </Text>
           <Text variant="caption" color="muted">
             {describePayment(payment)}
           </Text>
         </Touchable>
-        <ReceiptButton payment={payment} />
+        <MaxFontScale value={maxFontScales.compact}>
+          <ReceiptButton payment={payment} />
+        </MaxFontScale>
       </Row>
     </Card>
   );

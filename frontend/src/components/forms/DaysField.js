@@ -2,6 +2,7 @@ import { DAY_LABELS, DAYS_FROM_MONDAY } from '@chalklane/common/dates';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { createStyles, radius } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { Text, Touchable } from '../ui';
 import { Field } from './Field';
 
@@ -30,6 +31,7 @@ export const DaysField = ({ form, name }) => {
                 variant={isSelected ? 'smallStrong' : 'small'}
                 color={isSelected ? 'onPrimary' : 'text'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={maxFontScales.grid}
                 adjustsFontSizeToFit
               >
                 {DAY_LABELS[day]}

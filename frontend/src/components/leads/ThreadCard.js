@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAuth } from '../../context/AuthContext';
 import { useDraft, useUnsentMessages } from '../../hooks/messages';
 import { spacing } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { Avatar, Card, Column, CountBadge, Row, Text } from '../ui';
 import { DeliveryIcon } from './DeliveryIcon';
 import { getOtherParty } from './getOtherParty';
@@ -37,13 +38,14 @@ export const ThreadCard = ({ lead, caption, now, children }) => {
       <Row gap="md" align="flex-start">
         <Avatar name={name} photoUrl={photoUrl} size={48} />
         <Column fill style={styles.content}>
-          <Row justify="space-between">
-            <Text variant="bodyStrong" numberOfLines={1}>
+          <Row justify="space-between" align="baseline">
+            <Text variant="bodyStrong" numberOfLines={2}>
               {name}
             </Text>
             <Text
               variant={isUnread ? 'captionStrong' : 'caption'}
               color={isUnread ? 'primary' : 'muted'}
+              maxFontSizeMultiplier={maxFontScales.compact}
               style={styles.time}
             >
               {formatInboxTime(lead.lastMessage.sentAt, now)}

@@ -7,8 +7,20 @@ import { StyleSheet } from 'react-native';
 import { useComparison } from '../../hooks/useComparison';
 import { useShortlistToggle } from '../../hooks/useShortlistToggle';
 import { radius, spacing, TOUCH_TARGET } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { RatingLabel } from '../reviews/Stars';
-import { Badge, Card, Column, Divider, Icon, IconButton, Row, Text, Touchable } from '../ui';
+import {
+  Badge,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  IconButton,
+  MaxFontScale,
+  Row,
+  Text,
+  Touchable,
+} from '../ui';
 import { ListingCover } from './ListingCover';
 
 const FeeFrom = ({ listing: { feeFrom, currency, feePeriod } }) => (
@@ -87,7 +99,6 @@ export const ListingCard = ({ listing, searchSummary, isCompact, style }) => {
     distanceKm !== undefined && formatDistance(distanceKm, locationApproximate),
     listing.locality?.split(',')[0],
   ]);
-  const lineCount = isCompact ? 1 : 2;
   const openDetail = () =>
     navigation.navigate('ListingDetail', { listingId, ...(searchSummary && { searchSummary }) });
 
@@ -104,12 +115,12 @@ export const ListingCard = ({ listing, searchSummary, isCompact, style }) => {
             />
             <Column fill gap="xs">
               <Row gap="xs" style={styles.name}>
-                <Text variant="bodyStrong" numberOfLines={lineCount}>
+                <Text variant="bodyStrong" numberOfLines={isCompact ? 1 : 3}>
                   {name}
                 </Text>
                 {isCompact && listing.verified && <VerifiedIcon />}
               </Row>
-              <Text variant="small" color="muted" numberOfLines={lineCount}>
+              <Text variant="small" color="muted" numberOfLines={isCompact ? 1 : 2}>
                 {listing.summary}
               </Text>
               <Row wrap style={styles.figures}>
@@ -124,10 +135,12 @@ export const ListingCard = ({ listing, searchSummary, isCompact, style }) => {
         </Column>
       </Touchable>
       <Divider />
-      <Row justify="space-between" gap="xs" style={styles.footer}>
-        <FeeFrom listing={listing} />
-        <CompareCheckbox listing={listing} searchSummary={searchSummary} />
-      </Row>
+      <MaxFontScale value={maxFontScales.compact}>
+        <Row justify="space-between" gap="xs" style={styles.footer}>
+          <FeeFrom listing={listing} />
+          <CompareCheckbox listing={listing} searchSummary={searchSummary} />
+        </Row>
+      </MaxFontScale>
       <ShortlistCheckbox listing={listing} />
     </Card>
   );

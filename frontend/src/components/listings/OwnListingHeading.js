@@ -20,7 +20,7 @@ export const OwnListingHeading = ({ listing }) => {
         style={styles.cover}
       />
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {getListingName(listing)}
         </Text>
         <Text variant="small" color="muted" numberOfLines={2}>

@@ -14,26 +14,25 @@ export const Dialog = ({
   onCancel,
 }) => (
   <Overlay label={title} justify="center" onClose={onCancel} style={styles.dialog}>
-    <ScrollView contentContainerStyle={styles.content}>
-      <Column gap="sm">
-        <Text role="heading" aria-level={2} variant="heading">
-          {title}
-        </Text>
-        <Text color="muted">{message}</Text>
-      </Column>
-      <Column gap="sm">
-        <Button
-          title={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={onConfirm}
-        />
-        <Button title={cancelLabel} variant="outline" onPress={onCancel} />
-      </Column>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <Text role="heading" aria-level={2} variant="heading">
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
     </ScrollView>
+    <Column gap="sm" style={styles.buttons}>
+      <Button
+        title={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={onConfirm}
+      />
+      <Button title={cancelLabel} variant="outline" onPress={onCancel} />
+    </Column>
   </Overlay>
 );
 
 const styles = StyleSheet.create({
   dialog: { margin: spacing.xl, maxHeight: '85%', borderRadius: radius.sheet },
-  content: { gap: spacing.xl, padding: spacing.xl },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  buttons: { padding: spacing.xl, paddingTop: spacing.lg },
 });

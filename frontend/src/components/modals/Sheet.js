@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { KeyboardScrollView } from '../layout/KeyboardScrollView';
 import { Column, IconButton, Row, Text } from '../ui';
 import { Overlay } from './Overlay';
@@ -17,7 +18,13 @@ export const Sheet = ({ title, onClose, footer, isTall, isPadded = true, childre
       style={[styles.sheet, insetStyle, isTall && styles.tall]}
     >
       <Row justify="space-between" style={styles.header}>
-        <Text role="heading" aria-level={2} variant="subheading" numberOfLines={2}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="subheading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
           {title}
         </Text>
         <IconButton icon="close" label="Close" onPress={onClose} />

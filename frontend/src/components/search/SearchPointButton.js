@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useNearestPlace } from '../../hooks/useNearestPlace';
 import { useSearchPoint } from '../../hooks/useSearchPoint';
 import { TOUCH_TARGET } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { Icon, Row, Text, Touchable } from '../ui';
 import { SearchPointSheet } from './SearchPointSheet';
 
@@ -37,13 +38,17 @@ export const SearchPointButton = ({ isLookupDeferred = false }) => {
             variant="captionStrong"
             color="primary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxFontScales.compact}
           >
             {caption}
           </Text>
         </Row>
         <Row gap="xs">
-          <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {label}
           </Text>
           <Icon name="chevron-down" size={16} color="text" />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyles, radius, spacing, useColors } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -24,7 +25,7 @@ export const CountBadge = ({ count, style }) => {
   if (!count) return null;
   return (
     <View style={[styles.count, style]}>
-      <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
+      <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={maxFontScales.grid}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

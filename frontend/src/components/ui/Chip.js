@@ -24,7 +24,7 @@ export const Chip = ({
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant={isSelected ? 'smallStrong' : 'small'} color={color} numberOfLines={1}>
+        <Text variant={isSelected ? 'smallStrong' : 'small'} color={color} numberOfLines={2}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -73,6 +73,7 @@ const useStyles = createStyles((colors) => ({
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   pill: {
     flexDirection: 'row',

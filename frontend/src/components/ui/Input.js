@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { createStyles, radius, spacing, useColors } from '../../styles/theme';
-import { fonts } from '../../styles/typography';
+import { fonts, maxFontScales } from '../../styles/typography';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -39,7 +39,7 @@ export const Input = ({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.content}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { Icon, IconCircle } from './Icon';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { MaxFontScale, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `leading` replaces the `icon` circle, and `trailing` replaces the chevron of a pressable row. */
@@ -19,9 +20,11 @@ export const ListRow = ({
 }) => {
   const content = (
     <Row gap="md" style={[styles.row, style]}>
-      {icon ? <IconCircle name={icon} tone={tone} size={36} /> : leading}
+      <MaxFontScale value={maxFontScales.grid}>
+        {icon ? <IconCircle name={icon} tone={tone} size={36} /> : leading}
+      </MaxFontScale>
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -30,7 +33,9 @@ export const ListRow = ({
           </Text>
         )}
       </Column>
-      {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
+      <MaxFontScale value={maxFontScales.compact}>
+        {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
+      </MaxFontScale>
     </Row>
   );
   return onPress ? (

@@ -1,8 +1,9 @@
-import { Column, Row } from './Layout';
-import { Button } from './Button';
-import { Text } from './Text';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
+import { Button } from './Button';
+import { Column, Row } from './Layout';
+import { MaxFontScale, Text } from './Text';
 
 /** A titled part of a screen. `action` is `{title, onPress}`. */
 export const Section = ({ title, action, children }) => (
@@ -11,7 +12,11 @@ export const Section = ({ title, action, children }) => (
       <Text role="heading" aria-level={2} variant="subheading">
         {title}
       </Text>
-      {action && <Button variant="text" size="small" style={styles.action} {...action} />}
+      {action && (
+        <MaxFontScale value={maxFontScales.compact}>
+          <Button variant="text" size="small" style={styles.action} {...action} />
+        </MaxFontScale>
+      )}
     </Row>
     {children}
   </Column>

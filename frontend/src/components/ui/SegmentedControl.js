@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyles, getShadow, radius, spacing, TOUCH_TARGET } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,7 +22,12 @@ export const SegmentedControl = ({ options, value, onChange, style }) => {
             style={[styles.segment, isSelected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} size={16} color={color} />}
-            <Text variant="smallStrong" color={color} align="center">
+            <Text
+              variant="smallStrong"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {option.label}
             </Text>
           </Touchable>

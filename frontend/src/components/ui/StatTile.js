@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { maxFontScales } from '../../styles/typography';
 import { Card } from './Card';
 import { Icon, IconCircle } from './Icon';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { MaxFontScale, Text } from './Text';
 
 /** One figure. Put tiles in a StatGrid. */
 export const StatTile = ({ icon, tone, value, label, caption, onPress }) => (
@@ -12,7 +13,9 @@ export const StatTile = ({ icon, tone, value, label, caption, onPress }) => (
       {onPress && <Icon name="chevron-forward" size={16} />}
     </Row>
     <Column>
-      <Text variant="heading">{value}</Text>
+      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
       <Text variant="small" color="muted">
         {label}
       </Text>
@@ -28,7 +31,7 @@ export const StatTile = ({ icon, tone, value, label, caption, onPress }) => (
 /** Lays StatTiles out in two columns. */
 export const StatGrid = ({ children }) => (
   <Row wrap gap="md" align="stretch">
-    {children}
+    <MaxFontScale value={maxFontScales.compact}>{children}</MaxFontScale>
   </Row>
 );
 

@@ -19,5 +19,5 @@ export { SegmentedControl } from './SegmentedControl';
 export { Spinner } from './Spinner';
 export { StatGrid, StatTile } from './StatTile';
 export { SwitchRow } from './SwitchRow';
-export { Text } from './Text';
+export { MaxFontScale, Text } from './Text';
 export { Touchable } from './Touchable';

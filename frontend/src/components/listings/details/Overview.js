@@ -6,7 +6,8 @@ import { formatMoney } from '@chalklane/common/money';
 import { formatRating } from '@chalklane/common/reviews';
 import { formatCount, joinCaption } from '@chalklane/common/text';
 import { createStyles, spacing } from '../../../styles/theme';
-import { Badge, Card, Column, Icon, IconLine, Row, Text } from '../../ui';
+import { maxFontScales } from '../../../styles/typography';
+import { Badge, Card, Column, Icon, IconLine, MaxFontScale, Row, Text } from '../../ui';
 import { VerifiedBadge } from '../../verification/VerifiedBadge';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -89,7 +90,9 @@ export const Overview = ({ listing, replyTimeLabel }) => {
           {listing.freeDemo && <Badge icon="gift-outline" label="Free demo" />}
         </Row>
       )}
-      <KeyFigures listing={listing} />
+      <MaxFontScale value={maxFontScales.compact}>
+        <KeyFigures listing={listing} />
+      </MaxFontScale>
     </Column>
   );
 };

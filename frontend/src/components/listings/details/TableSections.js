@@ -101,5 +101,5 @@ export const FacilitiesSection = ({ listing }) =>
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   cells: { rowGap: 0 },
-  facility: { flexBasis: '45%', flexGrow: 1 },
+  facility: { minWidth: '45%', maxWidth: '100%' },
 });

@@ -11,7 +11,7 @@ export const DistanceFilter = ({ form }) => {
   }).field;
   return (
     <Column>
-      <Row justify="space-between">
+      <Row wrap gap={null} justify="space-between">
         <Text variant="smallStrong">Distance</Text>
         <Row gap="xs">
           <IconButton

@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
-import { Button, Card } from '../../../components/ui';
+import { Button, Card, MaxFontScale } from '../../../components/ui';
 import { DocumentRow } from '../../../components/verification/DocumentRow';
 import { useDocumentFile } from '../../../hooks/verification';
 import { createStyles, radius, spacing } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 /** Shows an image in place. Any document opens in another app through the share sheet. */
 export const DocumentCard = ({ document }) => {
@@ -10,19 +11,21 @@ export const DocumentCard = ({ document }) => {
   const { imageSource, isOpening, openDocument } = useDocumentFile(document);
   return (
     <Card isPadded={false}>
-      <DocumentRow
-        document={document}
-        trailing={
-          <Button
-            size="small"
-            variant="secondary"
-            title="Open"
-            aria-label={`Open ${document.fileName}`}
-            loading={isOpening}
-            onPress={openDocument}
-          />
-        }
-      />
+      <MaxFontScale value={maxFontScales.compact}>
+        <DocumentRow
+          document={document}
+          trailing={
+            <Button
+              size="small"
+              variant="secondary"
+              title="Open"
+              aria-label={`Open ${document.fileName}`}
+              loading={isOpening}
+              onPress={openDocument}
+            />
+          }
+        />
+      </MaxFontScale>
       {imageSource && (
         <Image
           source={imageSource}

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Card, IconCircle, Row, Text } from '../../../components/ui';
 import { useTodaySessions } from '../../../hooks/attendance';
 import { spacing } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 // Three tiles share one row at 320 points, so their text cannot grow as far as other text.
-const MAX_FONT_SCALE = 1.3;
 
 const CountTile = ({ icon, tone, count, singular, plural, onPress }) => (
   <Card
@@ -17,12 +17,12 @@ const CountTile = ({ icon, tone, count, singular, plural, onPress }) => (
     style={styles.tile}
   >
     <Row wrap gap="xs" justify="space-between">
-      <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="title" maxFontSizeMultiplier={maxFontScales.compact}>
         {count.toLocaleString('en-IN')}
       </Text>
       <IconCircle name={icon} tone={count > 0 ? tone : 'muted'} size={32} />
     </Row>
-    <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="caption" color="muted" maxFontSizeMultiplier={maxFontScales.compact}>
       {count === 1 ? singular : plural}
     </Text>
   </Card>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LEAD_STATUS_BADGES } from '../../../components/leads/LeadStatusBadge';
 import { Text, Touchable } from '../../../components/ui';
 import { createStyles, spacing, TOUCH_TARGET } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const formatStatusCount = (count) => {
   if (count === undefined) return '–';
@@ -26,7 +27,7 @@ export const StatusTabs = ({ counts, value, onChange }) => {
     <View role="tablist" style={styles.bar}>
       {listTabs(counts).map(({ status, label, count }) => {
         const isSelected = status === value;
-        const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+        const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.grid };
         return (
           <Touchable
             key={label}

@@ -2,6 +2,7 @@ import { listMissingFields } from '@chalklane/common/listings/publishing';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/ui';
 import { createStyles, radius, spacing } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const MARKER_SIZE = 28;
 
@@ -59,7 +60,7 @@ export const Stepper = ({ steps, currentStep, fields, onSelect }) => {
               color={isCurrent ? 'primary' : 'muted'}
               align="center"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={maxFontScales.grid}
               adjustsFontSizeToFit
               style={styles.label}
             >

@@ -7,15 +7,20 @@ import { Animated, View } from 'react-native';
 import { DayCell } from '../../../components/calendar/DayCell';
 import { Text, Touchable } from '../../../components/ui';
 import { createStyles, radius, spacing, TOUCH_TARGET, useColors } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const NAME_WIDTH = 144;
 const LETTER_SIZE = 28;
-const MAX_FONT_SCALE = 1.3;
 
 export const getRowWidth = (dayCount) => NAME_WIDTH + (dayCount + MARKS.length) * TOUCH_TARGET;
 
 const CellText = (props) => (
-  <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
+  <Text
+    variant="smallStrong"
+    numberOfLines={1}
+    maxFontSizeMultiplier={maxFontScales.grid}
+    {...props}
+  />
 );
 
 const PinnedCell = ({ scrollX, title, caption }) => (

@@ -3,6 +3,7 @@ import { MARKS } from '@chalklane/common/attendance/marks';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
 import { createStyles, radius, useColors } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const TARGET_WIDTH = 48;
 const TARGET_HEIGHT = 56;
@@ -39,7 +40,7 @@ export const MarkToggles = ({ studentName, value, onChange }) => {
               <Text
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 color={isSelected ? foreground : 'muted'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScales.compact}
               >
                 {letter}
               </Text>

@@ -6,13 +6,23 @@ import { useToast } from '../../../context/ToastContext';
 import { useSaveRegister } from '../../../hooks/attendance';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const Total = ({ count, label, tone }) => (
   <Column accessible role="img" aria-label={`${count} ${label.toLowerCase()}`} fill align="center">
-    <Text variant="subheading" color={count > 0 ? tone : 'muted'} maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="subheading"
+      color={count > 0 ? tone : 'muted'}
+      maxFontSizeMultiplier={maxFontScales.compact}
+    >
       {count}
     </Text>
-    <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="caption"
+      color="muted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScales.compact}
+    >
       {label}
     </Text>
   </Column>

@@ -6,6 +6,7 @@ import { useConfirm } from '../../../context/DialogContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useRevokeInvite } from '../../../hooks/students';
+import { maxFontScales } from '../../../styles/typography';
 
 export const InviteSheet = ({ student, invite, onClose }) => {
   const { files } = useServices();
@@ -53,7 +54,7 @@ export const InviteSheet = ({ student, invite, onClose }) => {
     <Sheet title={`Invite for ${student.name}`} onClose={onClose} footer={footer}>
       <Column gap="sm" align="center">
         <QrCode value={invite.url} label="QR code of the invite link" size={160} />
-        <Text variant="display" selectable maxFontSizeMultiplier={1.3}>
+        <Text variant="display" selectable maxFontSizeMultiplier={maxFontScales.compact}>
           {code}
         </Text>
         <Text variant="small" color="muted" align="center">

@@ -10,6 +10,7 @@ import { useOpenEnquiry } from '../../../hooks/signedInRoutes';
 import { useComparison } from '../../../hooks/useComparison';
 import { useAddDistance } from '../../../hooks/useSearchPoint';
 import { createStyles, radius, spacing, TOUCH_TARGET } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 import { Columns, CompareTable } from './CompareTable';
 
 const ColumnHeader = ({ listing }) => {
@@ -24,7 +25,7 @@ const ColumnHeader = ({ listing }) => {
         <Text
           variant="smallStrong"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={maxFontScales.grid}
           style={styles.name}
         >
           {name}

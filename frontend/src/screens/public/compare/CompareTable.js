@@ -2,8 +2,9 @@ import { getFacilityLabel } from '@chalklane/common/catalogue';
 import { formatDays, formatTimeRange } from '@chalklane/common/dates';
 import { groupTimings } from '@chalklane/common/listings/format';
 import { joinCaption } from '@chalklane/common/text';
-import { Column, Icon, Row, RowGroup, Text } from '../../../components/ui';
+import { Column, Icon, MaxFontScale, Row, RowGroup, Text } from '../../../components/ui';
 import { createStyles, radius, spacing } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 import { listCompareRows } from './compareRows';
 
 const NOT_STATED = 'Not stated';
@@ -121,34 +122,36 @@ const listFacilities = (listings) => {
 export const CompareTable = ({ listings }) => {
   const facilities = listFacilities(listings);
   return (
-    <RowGroup>
-      {listCompareRows(listings).map(({ label, note, cells, bestFlags, bestLabel }) => (
-        <LabelledRow key={label} label={label} note={note}>
-          <Columns
-            listings={listings}
-            renderCell={({ name }, index) => (
-              <Cell
-                listingName={name}
-                cell={cells[index]}
-                bestLabel={bestFlags?.[index] && bestLabel}
-              />
-            )}
-          />
-        </LabelledRow>
-      ))}
-      <LabelledRow label="Timings">
-        <Columns listings={listings} renderCell={renderTimingCells} />
-      </LabelledRow>
-      <LabelledRow label="Facilities" note={facilities.length === 0 && NOT_STATED}>
-        {facilities.map((facility) => (
-          <Columns
-            key={facility}
-            listings={listings}
-            renderCell={(listing) => <FacilityCell listing={listing} facility={facility} />}
-          />
+    <MaxFontScale value={maxFontScales.grid}>
+      <RowGroup>
+        {listCompareRows(listings).map(({ label, note, cells, bestFlags, bestLabel }) => (
+          <LabelledRow key={label} label={label} note={note}>
+            <Columns
+              listings={listings}
+              renderCell={({ name }, index) => (
+                <Cell
+                  listingName={name}
+                  cell={cells[index]}
+                  bestLabel={bestFlags?.[index] && bestLabel}
+                />
+              )}
+            />
+          </LabelledRow>
         ))}
-      </LabelledRow>
-    </RowGroup>
+        <LabelledRow label="Timings">
+          <Columns listings={listings} renderCell={renderTimingCells} />
+        </LabelledRow>
+        <LabelledRow label="Facilities" note={facilities.length === 0 && NOT_STATED}>
+          {facilities.map((facility) => (
+            <Columns
+              key={facility}
+              listings={listings}
+              renderCell={(listing) => <FacilityCell listing={listing} facility={facility} />}
+            />
+          ))}
+        </LabelledRow>
+      </RowGroup>
+    </MaxFontScale>
   );
 };
 

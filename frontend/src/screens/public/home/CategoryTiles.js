@@ -1,7 +1,8 @@
 import { CATEGORIES } from '@chalklane/common/catalogue';
 import { StyleSheet, View } from 'react-native';
-import { Column, Icon, Row, Text, Touchable } from '../../../components/ui';
+import { Column, Icon, MaxFontScale, Row, Text, Touchable } from '../../../components/ui';
 import { radius, spacing, useColors } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const LARGE_TILE_COUNT = 2;
 
@@ -21,7 +22,7 @@ const CategoryTile = ({ category: { key, label, description, icon }, isLarge, on
       <View style={[styles.iconDisc, { backgroundColor: colors[key] }]}>
         <Icon name={icon} color="onPrimary" />
       </View>
-      <Column>
+      <Column style={styles.texts}>
         <Text
           variant={isLarge ? 'bodyStrong' : 'smallStrong'}
           numberOfLines={1}
@@ -40,22 +41,25 @@ const CategoryTile = ({ category: { key, label, description, icon }, isLarge, on
 };
 
 export const CategoryTiles = ({ onSelect }) => (
-  <Column gap="sm">
-    <Row align="stretch">
-      {CATEGORIES.slice(0, LARGE_TILE_COUNT).map((category) => (
-        <CategoryTile key={category.key} category={category} isLarge onSelect={onSelect} />
-      ))}
-    </Row>
-    <Row align="stretch">
-      {CATEGORIES.slice(LARGE_TILE_COUNT).map((category) => (
-        <CategoryTile key={category.key} category={category} onSelect={onSelect} />
-      ))}
-    </Row>
-  </Column>
+  <MaxFontScale value={maxFontScales.grid}>
+    <Column gap="sm">
+      <Row align="stretch">
+        {CATEGORIES.slice(0, LARGE_TILE_COUNT).map((category) => (
+          <CategoryTile key={category.key} category={category} isLarge onSelect={onSelect} />
+        ))}
+      </Row>
+      <Row align="stretch">
+        {CATEGORIES.slice(LARGE_TILE_COUNT).map((category) => (
+          <CategoryTile key={category.key} category={category} onSelect={onSelect} />
+        ))}
+      </Row>
+    </Column>
+  </MaxFontScale>
 );
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.sm, borderRadius: radius.card, overflow: 'hidden' },
+  texts: { maxWidth: '100%' },
   large: { padding: spacing.md },
   small: { alignItems: 'center', paddingVertical: spacing.md },
   iconDisc: {

@@ -4,13 +4,14 @@ import { useOpenEnquiry } from '../../../hooks/signedInRoutes';
 import { useComparison } from '../../../hooks/useComparison';
 import { useShortlistToggle } from '../../../hooks/useShortlistToggle';
 import { spacing, TOUCH_TARGET } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const Toggle = ({ label, icon, checkedColor, isChecked, onPress }) => {
   const color = isChecked ? checkedColor : 'text';
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress} style={styles.toggle}>
       <Icon name={isChecked ? icon : `${icon}-outline`} size={24} color={color} />
-      <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color={color} maxFontSizeMultiplier={maxFontScales.compact}>
         {label}
       </Text>
     </Touchable>

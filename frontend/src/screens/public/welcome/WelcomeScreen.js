@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Logo, Row, Text } from '../../../components/ui';
 import { useServices } from '../../../context/ServicesContext';
 import { createStyles, radius, spacing } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 import { SocialSignInButtons } from '../SocialSignInButtons';
 import { LaneIllustration } from './LaneIllustration';
 
@@ -37,7 +38,7 @@ export const WelcomeScreen = ({ navigation }) => {
             aria-level={1}
             variant="display"
             color="chalk"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={maxFontScales.compact}
           >
             Good teachers, just down the lane
           </Text>

@@ -1,7 +1,17 @@
 import { FollowUpBadge, isFollowUpDue } from '../../../components/leads/FollowUpBadge';
 import { LeadStatusBadge } from '../../../components/leads/LeadStatusBadge';
-import { Button, Column, Divider, Icon, Row, Text, Touchable } from '../../../components/ui';
+import {
+  Button,
+  Column,
+  Divider,
+  Icon,
+  MaxFontScale,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { createStyles, spacing, TOUCH_TARGET } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const getNextStep = ({ status }, { convertLead, reopenLead }) => {
   if (status === 'lost') return { title: 'Reopen', icon: 'refresh', onPress: reopenLead };
@@ -13,40 +23,42 @@ const getNextStep = ({ status }, { convertLead, reopenLead }) => {
 export const LeadBar = ({ lead, leadActions, onEditNote }) => {
   const styles = useStyles();
   return (
-    <Column style={styles.bar}>
-      <Row wrap justify="space-between" style={styles.line}>
-        <LeadStatusBadge status={lead.status} />
-        <Button variant="text" size="small" {...getNextStep(lead, leadActions)} />
-      </Row>
-      {Boolean(lead.note || lead.followUpDate) && (
-        <>
-          <Divider />
-          <Row style={styles.line}>
-            <Touchable onPress={onEditNote} style={styles.note}>
-              <FollowUpBadge lead={lead} />
-              {Boolean(lead.note) && (
-                <Row gap="xs" style={styles.noteText}>
-                  <Icon name="lock-closed-outline" size={14} />
-                  <Text variant="small" color="muted" numberOfLines={1}>
-                    {lead.note}
-                  </Text>
-                </Row>
+    <MaxFontScale value={maxFontScales.grid}>
+      <Column style={styles.bar}>
+        <Row wrap justify="space-between" style={styles.line}>
+          <LeadStatusBadge status={lead.status} />
+          <Button variant="text" size="small" {...getNextStep(lead, leadActions)} />
+        </Row>
+        {Boolean(lead.note || lead.followUpDate) && (
+          <>
+            <Divider />
+            <Row style={styles.line}>
+              <Touchable onPress={onEditNote} style={styles.note}>
+                <FollowUpBadge lead={lead} />
+                {Boolean(lead.note) && (
+                  <Row gap="xs" style={styles.noteText}>
+                    <Icon name="lock-closed-outline" size={14} />
+                    <Text variant="small" color="muted" numberOfLines={1}>
+                      {lead.note}
+                    </Text>
+                  </Row>
+                )}
+              </Touchable>
+              {isFollowUpDue(lead) && (
+                <Button
+                  variant="text"
+                  size="small"
+                  icon="checkmark"
+                  title="Done"
+                  aria-label="Done following up"
+                  onPress={leadActions.completeFollowUp}
+                />
               )}
-            </Touchable>
-            {isFollowUpDue(lead) && (
-              <Button
-                variant="text"
-                size="small"
-                icon="checkmark"
-                title="Done"
-                aria-label="Done following up"
-                onPress={leadActions.completeFollowUp}
-              />
-            )}
-          </Row>
-        </>
-      )}
-    </Column>
+            </Row>
+          </>
+        )}
+      </Column>
+    </MaxFontScale>
   );
 };
 

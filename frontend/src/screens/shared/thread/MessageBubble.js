@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { DELIVERY_STATES, DeliveryIcon } from '../../../components/leads/DeliveryIcon';
 import { Button, Column, Row, Text, Touchable } from '../../../components/ui';
 import { createStyles, getShadow, spacing } from '../../../styles/theme';
+import { maxFontScales } from '../../../styles/typography';
 
 const BUBBLE_RADIUS = 18;
 const TAIL_RADIUS = 4;
@@ -31,7 +32,7 @@ export const MessageBubble = ({ row, otherPartyName, onPress, onRetry }) => {
   const styles = useStyles();
   const { style, textColor, metaColor } = getAppearance(row);
   const tailStyle = row.isOwn ? styles.ownTail : styles.receivedTail;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.grid);
   const time = formatMessageTime(row.sentAt);
   const metaWidth =
     time.length * CAPTION_CHARACTER_WIDTH * fontScale + (row.isOwn ? DELIVERY_ICON_WIDTH : 0);
@@ -53,7 +54,7 @@ export const MessageBubble = ({ row, otherPartyName, onPress, onRetry }) => {
           <View style={{ width: spacing.sm + metaWidth, height: spacing.md }} />
         </Text>
         <Row gap="xs" style={styles.meta}>
-          <Text variant="caption" color={metaColor}>
+          <Text variant="caption" color={metaColor} maxFontSizeMultiplier={maxFontScales.grid}>
             {time}
           </Text>
           {row.deliveryState && (
