@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { getLaunchOptions, PHONE_CONTEXT } from './test/support/browser.js';
+import { getLaunchOptions } from './test/support/browser.js';
 
 export default defineConfig({
   globalSetup: './test/support/webApp.js',
@@ -10,7 +10,6 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    ...PHONE_CONTEXT,
     launchOptions: getLaunchOptions(),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

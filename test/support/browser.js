@@ -1,8 +1,14 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens a context without building a browser window.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
-export const PHONE_CONTEXT = {
+const PHONE_CONTEXT = {
   viewport: { width: 390, height: 844 },
   locale: 'en-IN',
   timezoneId: 'Asia/Kolkata',
@@ -30,25 +36,21 @@ export const getLaunchOptions = () => ({
   ],
 });
 
-/** The browser storage of a device on which `client` has signed in. */
-const buildStorageState = (client) => ({
-  cookies: [],
-  origins: [
-    {
-      origin: process.env.APP_URL,
-      localStorage: [
-        { name: 'sessionToken', value: client.token },
-        { name: 'session:user', value: JSON.stringify(client.user) },
-      ],
-    },
-  ],
-});
+/** The localStorage entries of a device on which `client` has signed in. */
+export const listSessionEntries = (client) => [
+  { name: 'sessionToken', value: client.token },
+  { name: 'session:user', value: JSON.stringify(client.user) },
+];
 
 /** Creates a browser context that stands for one phone, signed in as `client` if one is given. */
 export const createDeviceContext = async (browser, { client, apiUrl, ...contextOptions }) => {
   const context = await browser.newContext({
     baseURL: process.env.APP_URL,
-    storageState: client && buildStorageState(client),
+    storageState: client && {
+      cookies: [],
+      origins: [{ origin: process.env.APP_URL, localStorage: listSessionEntries(client) }],
+    },
+    ...PHONE_CONTEXT,
     ...contextOptions,
   });
   await context.addInitScript((url) => {
