@@ -1,6 +1,12 @@
 import { getToday } from '@chalklane/backend/platform/clock';
-import { createClass, createClassWithParent, getMarksByName } from '../factories/attendance.js';
+import {
+  createClass,
+  createClassWithParent,
+  getMarksByName,
+  saveMark,
+} from '../factories/attendance.js';
 import { createUserClient } from '../factories/users.js';
+import { waitForCachedKeys } from '../support/deviceCache.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton, getField, getText } from '../support/screen.js';
 import { submitEmailCode } from '../support/signIn.js';
@@ -16,13 +22,6 @@ const getSyncChip = (page) => getButton(page, /pending sync/);
 
 const pollStoredMarks = (backend, { provider, listing, batch }) =>
   expect.poll(() => getMarksByName(provider, batch, getToday(backend.context, listing.timeZone)));
-
-/** Waits until a query whose key holds each of `keyParts` is stored on the device. */
-const waitForCachedKeys = (page, keyParts) =>
-  page.waitForFunction(
-    (parts) => parts.every((part) => Object.keys(localStorage).some((key) => key.includes(part))),
-    keyParts,
-  );
 
 const openDashboard = async (openApp, { provider }, options) => {
   const page = await openApp({ as: provider, ...options });
@@ -129,6 +128,23 @@ test('holidays and notifications that were never opened are readable offline', a
   await expect(getText(page, 'No holidays yet')).toBeVisible();
   await page.goto('/notifications');
   await expect(getText(page, 'No notifications yet')).toBeVisible();
+});
+
+test('a register’s history that was never opened is readable offline', async ({
+  backend,
+  openApp,
+}) => {
+  const records = await createClass(backend);
+  const today = getToday(backend.context, records.listing.timeZone);
+  for (const mark of ['absent', 'late'])
+    await saveMark(records.provider, records.enrolment, today, mark);
+  const page = await openDashboard(openApp, records);
+  await page.context().setOffline(true);
+
+  await getSession(page).click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^History/).click();
+  await expect(getText(page, 'Was absent, now late')).toBeVisible();
 });
 
 test('marks queued before a 401 are stored after the next sign-in', async ({

@@ -9,6 +9,7 @@ import { createThread } from '../factories/leads.js';
 import { createPublishedListing } from '../factories/listings.js';
 import { createLearner, createProvider } from '../factories/users.js';
 import { buildWorkbook } from '../factories/workbooks.js';
+import { waitForCachedKeys } from '../support/deviceCache.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton, getField, getText } from '../support/screen.js';
 
@@ -106,7 +107,7 @@ test('a student who was never opened is found and opened offline', async ({ back
   await enrolStudent(provider, batch);
   await enrolStudent(provider, batch, { studentName: 'Diya Rao', studentPhone: '9845012345' });
   const page = await openApp({ as: provider, path: '/batches' });
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('roster')));
+  await waitForCachedKeys(page, ['"roster"']);
   await page.context().setOffline(true);
 
   await getButton(page, 'Students').click();

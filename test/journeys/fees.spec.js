@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@chalklane/common/durations';
 import { enrolStudent } from '../factories/batches.js';
 import { createFee, createFeeParties, createPartiesWithFee, payFee } from '../factories/fees.js';
+import { waitForCachedKeys } from '../support/deviceCache.js';
 import { expect, test } from '../support/fixtures.js';
 import { extractPdfText } from '../support/pdf.js';
 import { getButton, getField, getText, openTab } from '../support/screen.js';
@@ -10,11 +11,7 @@ const getFigure = (page, name) => page.getByRole('group', { name, exact: true })
 
 /** Goes offline once the fees and the rosters have been fetched ahead. */
 const goOffline = async (page) => {
-  await page.waitForFunction(() =>
-    ['"unpaid"', '"paid"', '"waived"', '"roster"', '"own"'].every((keyPart) =>
-      Object.keys(localStorage).some((key) => key.includes(keyPart)),
-    ),
-  );
+  await waitForCachedKeys(page, ['"unpaid"', '"paid"', '"waived"', '"roster"', '"own"']);
   await page.context().setOffline(true);
   await getText(page, /^Offline$/).waitFor();
 };

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@chalklane/backend/platform/pagination';
 import { MINUTE_MS } from '@chalklane/common/durations';
 import { createLocalPushGateway } from '../../dev/backend/pushGateway.js';
 import {
@@ -8,8 +9,9 @@ import {
   sendMessage,
 } from '../factories/leads.js';
 import { createLearner, createProvider } from '../factories/users.js';
+import { waitForCachedKeys } from '../support/deviceCache.js';
 import { expect, test } from '../support/fixtures.js';
-import { getButton, getField, getText } from '../support/screen.js';
+import { getButton, getField, getText, openTab } from '../support/screen.js';
 
 /** Opens the app and resolves once its socket is ready, so that what follows must arrive live. */
 const openLiveApp = async (openApp, { as, path }) => {
@@ -180,4 +182,38 @@ test('a long thread opens at its end and loads older messages on scroll', async 
     await page.mouse.wheel(0, -5000);
     await expect(getText(page, ENQUIRY_TEXT)).toBeInViewport({ timeout: 500 });
   }).toPass();
+});
+
+test('a lead past the first page is found offline, with its whole conversation', async ({
+  backend,
+  openApp,
+}) => {
+  const { provider, listing, lead } = await createThread(backend, { studentName: 'Tara' });
+  await sendMessage(provider, lead, 'Yes, from Monday');
+  for (let count = 0; count < PAGE_SIZE; count += 1) {
+    await createLead(await createLearner(backend), listing);
+  }
+  const page = await openApp({ as: provider });
+  await waitForCachedKeys(page, [`"thread","${lead.id}"`]);
+  await page.context().setOffline(true);
+
+  await openTab(page, 'Leads');
+  await getField(page, 'Search leads').fill('tara');
+  await getButton(page, /For Tara/).click();
+  await expect(getButton(page, /^You: Yes, from Monday/)).toBeVisible();
+  await expect(getButton(page, /^Priya Nair: Do you have a seat/)).toBeVisible();
+});
+
+test('a deleted learner’s conversation is removed from the provider’s phone', async ({
+  backend,
+  openApp,
+}) => {
+  const { provider, learner, lead } = await createThread(backend);
+  const page = await openApp({ as: provider });
+  await waitForCachedKeys(page, [`"thread","${lead.id}"`]);
+  await learner.delete('/me');
+  await page.reload();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(ENQUIRY_TEXT);
 });

@@ -84,6 +84,7 @@ export const MARKETPLACE_RULES = {
     targetRecord('lead', { body: { followUpDate: '$today' } }),
   ),
   'GET /leads/:id/messages': allowOwners(BOTH_PARTIES, targetRecord('lead')),
+  'GET /threads': allowRoles(BOTH_PARTIES, { query: { leadIds: '$lead' } }),
   'POST /leads/:id/messages': allowOwners(
     BOTH_PARTIES,
     targetRecord('lead', { body: { text: 'Hello' } }),

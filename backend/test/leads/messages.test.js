@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@chalklane/common/durations';
-import { createThread, ENQUIRY_TEXT, sendMessage } from '../../../test/factories/leads.js';
+import {
+  createLead,
+  createThread,
+  ENQUIRY_TEXT,
+  sendMessage,
+} from '../../../test/factories/leads.js';
 import { createPublishedListing } from '../../../test/factories/listings.js';
 import { createLearner } from '../../../test/factories/users.js';
 import { getReportableMessage } from '../../src/apps/leads/service.js';
@@ -306,4 +311,27 @@ test('an e-mail that the SMTP server refused is sent on the retry', async (testC
   sendMail.mock.restore();
   await runJobsAfter(MINUTE_MS);
   assert.equal(listSubjects(provider).length, 1);
+});
+
+test('each of several threads is returned as its own latest page', async () => {
+  const { provider, listing, learner, lead } = await createThread(backend);
+  await readThrough(learner, lead, await sendMessage(provider, lead, 'Yes, from Monday'));
+  const otherLead = await createLead(await createLearner(backend), listing);
+  const { items } = await provider.get(`/threads?leadIds=${lead.id},${otherLead.id}`);
+  assert.deepEqual(items, [
+    { leadId: lead.id, ...(await getPage(provider, lead, { order: 'desc' })) },
+    { leadId: otherLead.id, ...(await getPage(provider, otherLead, { order: 'desc' })) },
+  ]);
+});
+
+test('fetching threads ahead leaves their messages unread', async () => {
+  const { provider, lead } = await createThread(backend);
+  await provider.get(`/threads?leadIds=${lead.id}`);
+  assert.equal((await provider.get(`/leads/${lead.id}`)).unreadCount, 1);
+});
+
+test('another provider’s thread is omitted', async () => {
+  const { lead } = await createThread(backend);
+  const { provider } = await createThread(backend);
+  assert.deepEqual((await provider.get(`/threads?leadIds=${lead.id}`)).items, []);
 });

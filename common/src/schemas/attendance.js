@@ -127,6 +127,7 @@ export const registerSchema = createPageSchema(
 export const markChangeSchema = z.object({
   enrolmentId: idSchema,
   studentName: z.string(),
+  date: z.string(),
   previousMark: markSchema,
   previousNote: z.string(),
   mark: markSchema.nullable(),
@@ -164,6 +165,7 @@ export const batchMonthSchema = z.object({
   createdOn: z.string(),
   fetchedOn: z.string(),
   calendarEntries: z.array(calendarEntrySchema),
+  markChanges: z.array(markChangeSchema).optional().describe('Absent from one enrolment’s month'),
   enrolments: z.array(
     z.object({
       ...enrolmentFields,

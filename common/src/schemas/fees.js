@@ -8,10 +8,8 @@ import {
   dateSchema,
   idSchema,
   monthSchema,
-  pageQuerySchema,
+  sizedPageQuerySchema,
 } from './fields.js';
-
-export const MAX_FEE_PAGE_SIZE = 250;
 
 const MAX_BATCH_STUDENTS = 500;
 const DUE_DAY_MESSAGE = 'Enter a day from 1 to 31';
@@ -69,10 +67,7 @@ export const feeFiltersSchema = feeScopeSchema.extend({
   q: createTextSchema({ max: 100 }).optional(),
 });
 
-export const feeListQuerySchema = feeFiltersSchema.extend({
-  ...pageQuerySchema.shape,
-  pageSize: z.coerce.number().int().min(1).max(MAX_FEE_PAGE_SIZE).optional(),
-});
+export const feeListQuerySchema = feeFiltersSchema.extend(sizedPageQuerySchema.shape);
 
 export const overrideSchema = z.object({ enrolmentId: idSchema, amount: amountSchema });
 

@@ -73,6 +73,13 @@ export const listingScopeQuerySchema = z.object({ listingId: idSchema.optional()
 
 export const pageQuerySchema = z.object({ cursor: z.string().max(500).optional() });
 
+export const MAX_PAGE_SIZE = 250;
+
+/** The query of a list that the app also fetches in large pages, for use offline. */
+export const sizedPageQuerySchema = pageQuerySchema.extend({
+  pageSize: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
+});
+
 /** The reply of every list route. */
 export const createPageSchema = (itemSchema) =>
   z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });

@@ -6,6 +6,7 @@ import {
   dateSchema,
   idSchema,
   pageQuerySchema,
+  sizedPageQuerySchema,
   timestampSchema,
 } from './fields.js';
 
@@ -14,6 +15,7 @@ export const MAX_MESSAGE_LENGTH = 1000;
 export const MAX_NOTE_LENGTH = 1000;
 /** A status tab stops counting here, so the inbox opens in constant time. */
 export const MAX_STATUS_COUNT = 1000;
+export const MAX_THREADS_PER_REQUEST = 50;
 
 const statusSchema = z.enum(LEAD_STATUSES);
 
@@ -40,7 +42,7 @@ export const leadChangesSchema = leadNoteSchema
   .extend({ status: statusSchema, sharePhone: z.boolean() })
   .partial();
 
-export const leadsQuerySchema = pageQuerySchema.extend({
+export const leadsQuerySchema = sizedPageQuerySchema.extend({
   status: statusSchema.optional(),
   listingId: idSchema.optional(),
   unread: z.stringbool().optional(),
@@ -56,6 +58,13 @@ export const newMessageSchema = z.object({
 export const messagesQuerySchema = pageQuerySchema.extend({
   since: timestampSchema.optional(),
   order: z.enum(['asc', 'desc']).default('asc'),
+});
+
+export const threadsQuerySchema = z.object({
+  leadIds: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(idSchema).max(MAX_THREADS_PER_REQUEST)),
 });
 
 /** `through` is the `sentAt` of the last message that the reader has seen. */
@@ -75,6 +84,8 @@ export const messageSchema = z.object({
 export const messagePageSchema = createPageSchema(messageSchema).extend({
   readThrough: timestampSchema.nullable(),
 });
+
+export const threadPageSchema = createPageSchema(messagePageSchema.extend({ leadId: idSchema }));
 
 /** `learnerPhone` is present only while it is shared; `note` and `followUpDate` for the provider. */
 export const leadSchema = z.object({

@@ -16,6 +16,9 @@ export const unblockOtherParty = (leadId) => client.delete(`/leads/${leadId}/blo
 
 export const listMessages = (leadId, params) => client.get(`/leads/${leadId}/messages`, { params });
 
+export const listThreads = (leadIds) =>
+  client.get('/threads', { params: { leadIds: leadIds.join(',') } });
+
 /** `clientId` is also the Idempotency-Key, so no retry can store the message twice. */
 export const sendMessage = ({ leadId, text, clientId }) =>
   client.post(

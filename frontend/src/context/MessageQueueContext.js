@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
 import { sendMessage } from '../api/leads';
-import { leadKeys } from '../hooks/leads';
+import { leadKeys } from '../offline/leadKeys';
 import { refetchQueries } from '../offline/liveUpdates';
 import { getAccountKey } from '../offline/storedSession';
 import { mergeMessages } from '../offline/threadCache';

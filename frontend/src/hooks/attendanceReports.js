@@ -3,13 +3,14 @@ import {
   isUnderThreshold,
   MIN_ABSENCE_STREAK,
 } from '@chalklane/common/attendance/marks';
-import { useQuery } from '@tanstack/react-query';
+import { getMonth } from '@chalklane/common/dates';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import * as attendanceApi from '../api/attendance';
 import { useOutboxEntries } from '../context/OutboxContext';
 import { attendanceKeys, getInsightsOptions, getTrendsOptions } from '../offline/attendanceCache';
 import { getSyncStatus } from '../offline/queuedMarks';
 import { useQueuedTotals } from './attendance';
-import { useInvalidatingMutation } from './queryHelpers';
+import { TRANSIENT_QUERY, useInvalidatingMutation } from './queryHelpers';
 
 const replaceItems = (list, items) => ({
   items,
@@ -59,11 +60,21 @@ export const useInsights = (listingId) => {
 
 export const useBatchTrends = (listingId) => useQuery(getTrendsOptions(listingId));
 
-export const useRegisterChanges = (batchId, date) =>
-  useQuery({
+/** Starts from the history in the cached month, so that it opens offline. */
+export const useRegisterChanges = (batchId, date) => {
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...TRANSIENT_QUERY,
     queryKey: attendanceKeys.report('changes', { batchId, date }),
     queryFn: () => attendanceApi.listRegisterChanges(batchId, date),
+    initialData: () => {
+      const monthKey = attendanceKeys.batchMonth(batchId, getMonth(date));
+      const markChanges = queryClient.getQueryData(monthKey)?.markChanges;
+      return markChanges && { items: markChanges.filter((change) => change.date === date) };
+    },
+    initialDataUpdatedAt: 0,
   });
+};
 
 export const useUpdateAttendanceSettings = () =>
   useInvalidatingMutation(attendanceApi.updateSettings, [attendanceKeys.reports]);

@@ -1,15 +1,8 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import * as leadsApi from '../api/leads';
-import { createPagedOptions, TRANSIENT_QUERY, usePagedQuery } from './queryHelpers';
-
-export const leadKeys = {
-  all: ['leads'],
-  lists: ['leads', 'list'],
-  list: (filters) => ['leads', 'list', filters],
-  detail: (leadId) => ['leads', 'detail', leadId],
-  thread: (leadId) => ['leads', 'thread', leadId],
-  enquiry: (listingId) => ['leads', 'enquiry', listingId],
-};
+import { listCachedLeads } from '../offline/cachedLeads';
+import { leadKeys } from '../offline/leadKeys';
+import { TRANSIENT_QUERY, usePagedQuery } from './queryHelpers';
 
 export const useListingEnquiryQuery = (listingId) =>
   useQuery({
@@ -26,7 +19,7 @@ export const useListingEnquiry = (listingId) => {
   };
 };
 
-const getLeadsOptions = (filters) => ({
+export const getLeadsOptions = (filters) => ({
   queryKey: leadKeys.list(filters),
   fetchPage: (cursor) => leadsApi.listLeads({ ...filters, cursor }),
   ...(filters.q && { ...TRANSIENT_QUERY, placeholderData: keepPreviousData }),
@@ -35,31 +28,14 @@ const getLeadsOptions = (filters) => ({
 /** `filters` holds any of `status`, `unread`, `listingId` and `q`. */
 export const useLeads = (filters) => usePagedQuery(getLeadsOptions(filters));
 
-/** Fetches ahead the first page of the inbox and of the new leads. */
-export const prefetchLeadData = (queryClient) =>
-  Promise.all(
-    [{}, { status: 'new' }].map((filters) =>
-      queryClient.infiniteQuery(createPagedOptions(getLeadsOptions(filters))),
-    ),
-  );
-
-/** Finds a lead in the most recently fetched list that holds it. */
-const findListedLead = (queryClient, leadId) =>
-  queryClient
-    .getQueryCache()
-    .findAll({ queryKey: leadKeys.lists })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(({ state }) => state.data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === leadId);
-
 /** Starts from the inbox's copy of the lead, so a thread opens at once, and offline. */
 export const useLead = (leadId) => {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: leadKeys.detail(leadId),
     queryFn: () => leadsApi.getLead(leadId),
-    initialData: () => findListedLead(queryClient, leadId),
+    initialData: () => listCachedLeads(queryClient).find(({ id }) => id === leadId),
+    initialDataUpdatedAt: 0,
     staleTime: 0,
   });
 };

@@ -1,9 +1,9 @@
 /** A bounded copy of a provider's fee records, from which any filtered list can be built offline. */
 import { getDateAtOffset } from '@chalklane/common/dates';
 import { buildFeeList, listStatuses } from '@chalklane/common/fees/lists';
-import { MAX_FEE_PAGE_SIZE } from '@chalklane/common/schemas/fees';
 import * as feesApi from '../api/fees';
 import { feeKeys } from './feeKeys';
+import { fetchListPrefix } from './prefetchedData';
 
 // Each part is one row of the stored cache, so `maxFeeCount` keeps it within the row size limit.
 const SNAPSHOT_PARTS = [
@@ -12,19 +12,9 @@ const SNAPSHOT_PARTS = [
   { status: 'waived', maxFeeCount: 500 },
 ];
 
-const fetchPart = async ({ status, maxFeeCount }) => {
-  const fetchPage = (cursor) => feesApi.listFees({ status, cursor, pageSize: MAX_FEE_PAGE_SIZE });
-  let part = await fetchPage();
-  while (part.nextCursor && part.items.length < maxFeeCount) {
-    const { items, nextCursor } = await fetchPage(part.nextCursor);
-    part = { ...part, items: [...part.items, ...items], nextCursor };
-  }
-  return part;
-};
-
-export const SNAPSHOT_QUERIES = SNAPSHOT_PARTS.map((part) => ({
-  queryKey: feeKeys.snapshot(part.status),
-  queryFn: () => fetchPart(part),
+export const SNAPSHOT_QUERIES = SNAPSHOT_PARTS.map(({ status, maxFeeCount }) => ({
+  queryKey: feeKeys.snapshot(status),
+  queryFn: () => fetchListPrefix((params) => feesApi.listFees({ ...params, status }), maxFeeCount),
 }));
 
 /** Sums over a truncated snapshot would be too low, so only the server's unfiltered totals are kept. */

@@ -1,6 +1,6 @@
 /** Keeps the read cache in step with the server's events, which carry ids and no records. */
-import { leadKeys } from '../hooks/leads';
 import { notificationKeys } from '../hooks/notifications';
+import { leadKeys } from './leadKeys';
 
 /** One write publishes several events; those that arrive together share their refetches. */
 const BATCH_DELAY_MS = 20;

@@ -2,11 +2,11 @@ import { MINUTE_MS } from '@chalklane/common/durations';
 import { useQuery } from '@tanstack/react-query';
 import { useAuth } from '../context/AuthContext';
 import { prefetchBatchData } from '../hooks/batches';
-import { prefetchLeadData } from '../hooks/leads';
 import { prefetchNotificationData } from '../hooks/notifications';
 import { useHasFirstScreenLoaded } from '../hooks/useHasFirstScreenLoaded';
 import { attendanceKeys, prefetchAttendanceData } from './attendanceCache';
 import { prefetchFeeData } from './feeCache';
+import { prefetchLeadData } from './leadPrefetch';
 import { prefetchListingData } from './listingPrefetch';
 
 /** Each is `(queryClient) => Promise`, and caches one domain's provider data in a few calls. */

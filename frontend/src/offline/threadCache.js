@@ -21,17 +21,24 @@ export const mergeMessages = (thread, messages) => {
   };
 };
 
-/** @returns {Promise<Thread>} the latest page of the thread */
-export const fetchLatestMessages = async (leadId, userId) => {
-  const { items, nextCursor, readThrough } = await leadsApi.listMessages(leadId, { order: 'desc' });
+/** @returns {Thread} the thread that ends with a page of messages in descending order */
+export const buildThread = ({ items, nextCursor, readThrough }) => {
   const messages = [...items].reverse();
   return {
     messages,
     olderCursor: nextCursor,
     syncedThrough: messages.at(-1).sentAt,
     readThrough,
-    firstUnreadId: messages.find(({ senderId, readAt }) => senderId !== userId && !readAt)?.id,
   };
+};
+
+/** @returns {Promise<Thread>} the latest page of the thread */
+export const fetchLatestMessages = async (leadId, userId) => {
+  const thread = buildThread(await leadsApi.listMessages(leadId, { order: 'desc' }));
+  const firstUnread = thread.messages.find(
+    ({ senderId, readAt }) => senderId !== userId && !readAt,
+  );
+  return { ...thread, firstUnreadId: firstUnread?.id };
 };
 
 /**

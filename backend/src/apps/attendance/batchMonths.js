@@ -3,7 +3,7 @@ import { getMonthRange, shiftDate } from '@chalklane/common/dates';
 import { idSchema } from '@chalklane/common/schemas/fields';
 import { requireFound } from '../../platform/errors.js';
 import { buildPage, decodeCursor } from '../../platform/pagination.js';
-import { listEnrolmentMarks } from './markQueries.js';
+import { listEnrolmentMarks, listMarkChanges } from './markQueries.js';
 import { listSchedulePage } from './scheduleQueries.js';
 import {
   addCalendarEntries,
@@ -37,9 +37,22 @@ const buildBatchMonths = async (context, schedules, month, enrolmentId) =>
     fetchedOn: batch.today,
   }));
 
+/** Like `buildBatchMonths`, with each month's `markChanges`, which only the provider may read. */
+const buildProviderMonths = async (context, schedules, month) => {
+  const batchIds = schedules.map(({ batchId }) => batchId);
+  const [batchMonths, markChanges] = await Promise.all([
+    buildBatchMonths(context, schedules, month),
+    listMarkChanges(context.db, batchIds, getMonthRange(month)),
+  ]);
+  return batchMonths.map((batchMonth) => ({
+    ...batchMonth,
+    markChanges: markChanges.filter(({ batchId }) => batchId === batchMonth.batchId),
+  }));
+};
+
 export const getBatchMonth = async (context, user, batchId, month) => {
   const schedule = await getOwnedSchedule(context, user, batchId);
-  return (await buildBatchMonths(context, [schedule], month))[0];
+  return (await buildProviderMonths(context, [schedule], month))[0];
 };
 
 /** Returns a page of `month` for all unarchived batches of `user`. */
@@ -47,7 +60,7 @@ export const listBatchMonths = async (context, user, { month, cursor }) => {
   const afterId = decodeCursor(cursor, idSchema);
   const rows = await listSchedulePage(context.db, user.id, afterId, BATCHES_PER_PAGE + 1);
   const page = buildPage(rows, ({ batchId }) => batchId, BATCHES_PER_PAGE);
-  const items = await buildBatchMonths(context, addLocalDates(context, page.items), month);
+  const items = await buildProviderMonths(context, addLocalDates(context, page.items), month);
   return { ...page, items };
 };
 

@@ -1,5 +1,7 @@
 import { queryRows } from '../../platform/database.js';
 
+const MAX_LISTED_CHANGES = 1000;
+
 /** Lists every enrolment of a batch with its stored mark and note on `date`, by student name. */
 export const listDayRows = (db, batchId, date) =>
   queryRows(
@@ -68,16 +70,20 @@ export const listCoveredMarks = (db, { listingId, batchId, studentId, from, to }
     .whereBetween('t.date', [from, to])
     .select('a.enrolmentId', 'a.batchId', 'a.date');
 
-export const listMarkChanges = (db, batchId, date, limit) =>
+/** Lists the latest corrections to the days `from` to `to` in each of `batchIds`. */
+export const listMarkChanges = (db, batchIds, { from, to }) =>
   queryRows(
     db,
-    `select c.*, s.name as student_name
-     from enrolments e
-     join attendance_changes c on c.enrolment_id = e.id and c.date = :date
-     join students s on s.id = e.student_id
-     where e.batch_id = :batchId
-     order by c.id desc limit :limit`,
-    { batchId, date, limit },
+    `select change.* from unnest(cast(:batchIds as uuid[])) batch (id)
+     cross join lateral (
+       select c.*, e.batch_id, s.name as student_name
+       from enrolments e
+       join attendance_changes c on c.enrolment_id = e.id and c.date between :from and :to
+       join students s on s.id = e.student_id
+       where e.batch_id = batch.id
+       order by c.id desc limit :limit) change
+     order by change.id desc`,
+    { batchIds, from, to, limit: MAX_LISTED_CHANGES },
   );
 
 /**

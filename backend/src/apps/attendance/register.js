@@ -6,8 +6,6 @@ import * as queries from './markQueries.js';
 import { lockAttendance, writeMarks } from './marks.js';
 import { getOwnedSchedule } from './schedules.js';
 
-const MAX_LISTED_CHANGES = 1000;
-
 /** Lists those enrolled on `date`, and anyone else with a stored mark. It stores nothing. */
 export const listRegister = async (context, user, { batchId, date }) => {
   await getOwnedSchedule(context, user, batchId);
@@ -18,7 +16,7 @@ export const listRegister = async (context, user, { batchId, date }) => {
 /** Lists the corrections to the register of `date`, newest first. */
 export const listRegisterChanges = async (context, user, { batchId, date }) => {
   await getOwnedSchedule(context, user, batchId);
-  return queries.listMarkChanges(context.db, batchId, date, MAX_LISTED_CHANGES);
+  return queries.listMarkChanges(context.db, [batchId], { from: date, to: date });
 };
 
 const assertOnRoster = (row, mark) => {

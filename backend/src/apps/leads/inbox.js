@@ -49,10 +49,11 @@ export const getLead = async (context, user, leadId) => {
   return presentLead(context, user, row);
 };
 
-const buildLeadPage = (context, user, rows) =>
+const buildLeadPage = (context, user, rows, pageSize) =>
   buildPage(
     rows.map((row) => presentLead(context, user, row)),
     ({ lastMessageAt, id }) => [lastMessageAt, id],
+    pageSize,
   );
 
 const getStatusCounts = async ({ db }, listingIds) => {
@@ -61,18 +62,19 @@ const getStatusCounts = async ({ db }, listingIds) => {
 };
 
 /** Lists the leads of `user`, most recent message first. */
-export const listLeads = async (context, user, { status, listingId, unread, q, cursor }) => {
+export const listLeads = async (context, user, query) => {
+  const { status, listingId, unread, q, cursor, pageSize = PAGE_SIZE } = query;
   const filter = {
     statuses: status ? [status] : LEAD_STATUSES,
     unread,
     searchText: q,
     messageSearchCutoff: new Date(context.clock.now() - MESSAGE_SEARCH_WINDOW_MS),
     before: decodeCursor(cursor, timestampKeySchema),
-    limit: PAGE_SIZE + 1,
+    limit: pageSize + 1,
   };
   if (user.role === 'learner') {
     const rows = await inboxQueries.listLearnerLeads(context.db, user.id, { ...filter, listingId });
-    return buildLeadPage(context, user, rows);
+    return buildLeadPage(context, user, rows, pageSize);
   }
 
   const listingIds = (await listOwnedListings(context, user, listingId)).map(({ id }) => id);
@@ -80,7 +82,7 @@ export const listLeads = async (context, user, { status, listingId, unread, q, c
     inboxQueries.listProviderLeads(context.db, listingIds, filter),
     cursor ? undefined : getStatusCounts(context, listingIds),
   ]);
-  return { ...buildLeadPage(context, user, rows), statusCounts };
+  return { ...buildLeadPage(context, user, rows, pageSize), statusCounts };
 };
 
 export const getUnreadCounts = async (context, user) => ({

@@ -1,3 +1,5 @@
+import { queryRows } from '../../platform/database.js';
+
 export const insertMessage = async (db, message) => {
   const [stored] = await db('messages').insert(message).returning('*');
   return stored;
@@ -12,6 +14,25 @@ export const listMessages = (db, leadId, { since, cursorTime, order, limit }) =>
   if (cursorTime) query.where('sentAt', order === 'asc' ? '>' : '<', cursorTime);
   return query.orderBy('sentAt', order).limit(limit);
 };
+
+/**
+ * Lists the latest `limit` messages, newest first, of each of `leadIds` of which `userId` is a party.
+ * Each row has its thread's `readThrough`.
+ */
+export const listLatestMessages = (db, userId, leadIds, limit) =>
+  queryRows(
+    db,
+    `select m.*, receipt.read_through
+     from leads l join listings listing on listing.id = l.listing_id
+     cross join lateral (
+       select max(sent_at) as read_through from messages
+       where lead_id = l.id and sender_id = :userId and read_at is not null) receipt
+     cross join lateral (
+       select * from messages where lead_id = l.id order by sent_at desc limit :limit) m
+     where l.id = any(:leadIds) and :userId in (l.learner_id, listing.owner_id)
+     order by m.sent_at desc`,
+    { userId, leadIds, limit },
+  );
 
 export const findLastReadMessage = (db, { leadId, senderId }) =>
   db('messages')

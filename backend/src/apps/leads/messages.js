@@ -105,6 +105,11 @@ export const getReportableMessage = async (context, user, messageId) => {
   return { id, senderId, text };
 };
 
+const buildMessagePage = (rows, readThrough) => ({
+  ...buildPage(rows, ({ sentAt }) => sentAt, MESSAGE_PAGE_SIZE),
+  readThrough,
+});
+
 export const listMessages = async (context, user, leadId, { since, cursor, order }) => {
   await getPartyLead(context, user, leadId);
   const rows = await messageQueries.listMessages(context.db, leadId, {
@@ -117,10 +122,17 @@ export const listMessages = async (context, user, leadId, { since, cursor, order
     leadId,
     senderId: user.id,
   });
-  return {
-    ...buildPage(rows, ({ sentAt }) => sentAt, MESSAGE_PAGE_SIZE),
-    readThrough: lastReadMessage?.sentAt ?? null,
-  };
+  return buildMessagePage(rows, lastReadMessage?.sentAt ?? null);
+};
+
+/** Returns the latest page of each of `leadIds`, and omits a lead that is missing or someone else's. */
+export const listThreads = async ({ db }, user, leadIds) => {
+  const rows = await messageQueries.listLatestMessages(db, user.id, leadIds, MESSAGE_PAGE_SIZE + 1);
+  return leadIds.flatMap((leadId) => {
+    const messages = rows.filter((row) => row.leadId === leadId);
+    if (messages.length === 0) return [];
+    return { leadId, ...buildMessagePage(messages, messages[0].readThrough) };
+  });
 };
 
 /** Marks the messages that `user` received up to the timestamp `through` as read. */

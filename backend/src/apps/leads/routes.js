@@ -11,10 +11,13 @@ import {
   messagesQuerySchema,
   newMessageSchema,
   readReceiptSchema,
+  threadPageSchema,
+  threadsQuerySchema,
 } from '@chalklane/common/schemas/leads';
 import { unreadCountsSchema } from '@chalklane/common/schemas/notifications';
 import { z } from 'zod';
 import { renderPage } from '../../platform/pages/renderPage.js';
+import { buildSinglePage } from '../../platform/pagination.js';
 import * as leads from './service.js';
 
 export const routes = [
@@ -68,6 +71,16 @@ export const routes = [
     response: messagePageSchema,
     respond: (context, { user, params, query }) =>
       leads.listMessages(context, user, params.id, query),
+  },
+  {
+    method: 'GET',
+    url: '/threads',
+    summary: 'The latest page of messages of each of the comma-separated leadIds, for use offline',
+    roles: ['learner', 'provider'],
+    query: threadsQuerySchema,
+    response: threadPageSchema,
+    respond: async (context, { user, query }) =>
+      buildSinglePage(await leads.listThreads(context, user, query.leadIds)),
   },
   {
     method: 'POST',

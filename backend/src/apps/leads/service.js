@@ -6,6 +6,7 @@ export {
   getMessage,
   getReportableMessage,
   listMessages,
+  listThreads,
   markThreadRead,
   sendMessage,
 } from './messages.js';

@@ -4,8 +4,11 @@ import { getOtherParty } from '../../../components/leads/getOtherParty';
 import { Notice } from '../../../components/ui';
 import { useAuth } from '../../../context/AuthContext';
 import { useReadReceipts, useThread, useUnsentMessages } from '../../../hooks/messages';
+import { mergeMessages } from '../../../offline/threadCache';
 import { MessageList } from './MessageList';
 import { buildThreadRows } from './threadRows';
+
+const EMPTY_THREAD = { messages: [], olderCursor: null, readThrough: null };
 
 const LoadedConversation = ({ lead, thread, isCurrent }) => {
   const { user } = useAuth();
@@ -27,16 +30,12 @@ const LoadedConversation = ({ lead, thread, isCurrent }) => {
   );
 };
 
-/** Offline, a thread that was never opened has only the message that the inbox shows. */
-const UncachedConversation = ({ lead }) => {
+/** Offline, the inbox may hold a message that arrived after the thread was last cached. */
+const IncompleteConversation = ({ lead, cachedThread = EMPTY_THREAD }) => {
   const { lastMessage } = lead;
   const thread = useMemo(
-    () => ({
-      messages: [lastMessage],
-      olderCursor: null,
-      readThrough: lastMessage.readAt && lastMessage.sentAt,
-    }),
-    [lastMessage],
+    () => mergeMessages(cachedThread, [lastMessage]),
+    [cachedThread, lastMessage],
   );
   return (
     <>
@@ -44,7 +43,7 @@ const UncachedConversation = ({ lead }) => {
         <Notice
           tone="muted"
           icon="cloud-offline-outline"
-          message="Any earlier messages will load when you’re connected again."
+          message="Any other messages will load when you’re connected again."
         />
       </Toolbar>
       <LoadedConversation lead={lead} thread={thread} />
@@ -55,7 +54,10 @@ const UncachedConversation = ({ lead }) => {
 /** The live messages of `lead`, with the user's unsent ones after them. */
 export const Conversation = ({ lead }) => {
   const threadQuery = useThread(lead.id);
-  if (!threadQuery.data && threadQuery.isPaused) return <UncachedConversation lead={lead} />;
+  const isComplete = threadQuery.data?.messages.some(({ id }) => id === lead.lastMessage.id);
+  if (threadQuery.isPaused && !isComplete) {
+    return <IncompleteConversation lead={lead} cachedThread={threadQuery.data} />;
+  }
   return (
     <QueryView query={threadQuery}>
       {(thread) => (
