@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createBatch, enrolStudent } from '../../../test/factories/batches.js';
 import { createFee, createFeeParties, payFee } from '../../../test/factories/fees.js';
+import { createUserClient } from '../../../test/factories/users.js';
+import { restoreUser, suspendUser } from '../../src/apps/accounts/service.js';
 import { setUpBackend } from '../setUpBackend.js';
 
 const backend = await setUpBackend();
@@ -175,6 +177,16 @@ test('the months for which a batch was archived are never billed', async () => {
   await provider.patch(`/batches/${batch.id}`, { archived: false });
   await raiseDuesOn('2027-03-01');
   assert.deepEqual(await listUnpaidValues(provider), ['2027-01-10', '2027-03-10']);
+});
+
+test('the months for which a provider was suspended are never billed', async () => {
+  const { provider } = await createBilledParties();
+  await suspendUser(backend.context, provider.user.id);
+  await raiseDuesOn('2027-02-01');
+  await restoreUser(backend.context, provider.user.id);
+  await raiseDuesOn('2027-03-01');
+  const restoredProvider = await createUserClient(backend, provider.user.email);
+  assert.deepEqual(await listUnpaidValues(restoredProvider), ['2027-01-10', '2027-03-10']);
 });
 
 test('transfers bring no second due for that month', async () => {

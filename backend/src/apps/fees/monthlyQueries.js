@@ -66,6 +66,7 @@ export const insertMonthlyDues = (db, { timeZone, batchId, today, monthStart }) 
        from monthly_fees m
        join batches b on b.id = m.batch_id and not b.archived
        join listings l on l.id = b.listing_id and l.time_zone = :timeZone
+       join users provider on provider.id = l.owner_id and provider.suspended_at is null
        cross join generate_series(least(m.next_month, :monthStart)::timestamp,
          :monthStart::timestamp, interval '1 month') period (first_day)
        cross join lateral (
@@ -98,7 +99,7 @@ export const insertMonthlyDues = (db, { timeZone, batchId, today, monthStart }) 
     { timeZone, batchId, today, monthStart },
   );
 
-/** Includes archived batches, so restoring one never bills the months that it was archived for. */
+/** Includes archived batches and suspended providers, so the months that they missed are never billed. */
 export const advanceMonthlyFees = (db, { timeZone, batchId, monthStart }) =>
   db.raw(
     `update monthly_fees m set next_month = :monthStart::date + interval '1 month'
