@@ -29,3 +29,9 @@ export const createProvider = (backend, columns) =>
   createUser(backend, { role: 'provider', name: 'Ravi Kumar', ...columns });
 
 export const createAdmin = (backend) => createUser(backend, { role: 'admin', name: 'Asha Verma' });
+
+/** Lists the notifications of `kind` in the feed of `client`, newest first, as "title | body". */
+export const listFeedTexts = async (client, kind) => {
+  const { items } = await client.get('/notifications');
+  return items.filter((item) => item.kind === kind).map(({ title, body }) => `${title} | ${body}`);
+};

@@ -11,6 +11,7 @@ import {
   saveMark,
 } from '../../../test/factories/attendance.js';
 import { createBatch, enrolLearner, enrolStudent } from '../../../test/factories/batches.js';
+import { listFeedTexts } from '../../../test/factories/users.js';
 import { setUpBackend } from '../setUpBackend.js';
 
 const backend = await setUpBackend();
@@ -19,11 +20,6 @@ const TODAY = '2026-06-08';
 const TOMORROW = '2026-06-09';
 
 beforeEach(() => backend.setTime(`${TODAY}T12:00:00+05:30`));
-
-const listFeed = async (parent, kind) => {
-  const { items } = await parent.get('/notifications');
-  return items.filter((item) => item.kind === kind).map(({ title, body }) => `${title} | ${body}`);
-};
 
 const runJobsAfter = async (minuteCount) => {
   await backend.advanceTime(minuteCount * MINUTE_MS);
@@ -46,9 +42,18 @@ test('ten minutes after an absence, the parent is told the child, the batch and 
   const { provider, parent, child } = await createClassWithParent(backend);
   await saveMark(provider, child, TODAY, 'absent');
   await runJobsAfter(10);
-  assert.deepEqual(await listFeed(parent, 'absence'), [
+  assert.deepEqual(await listFeedTexts(parent, 'absence'), [
     'Diya Nair was absent | Class 10 Maths on Mon, 8 Jun, at Bright Minds Tuition',
   ]);
+});
+
+test('an alerted absence that a holiday clears is corrected', async () => {
+  const { provider, listing, parent, child } = await createClassWithParent(backend);
+  await saveMark(provider, child, TODAY, 'absent');
+  await runJobsAfter(10);
+  await addCalendarEntry(provider, buildHoliday(listing, { clearMarks: true }));
+  const [latestAlert] = await listFeedTexts(parent, 'absence');
+  assert.match(latestAlert, /^Correction: Diya Nair is no longer marked absent/);
 });
 
 test('an absence corrected within ten minutes sends no alert', async () => {
@@ -57,7 +62,7 @@ test('an absence corrected within ten minutes sends no alert', async () => {
   await runJobsAfter(9);
   await saveMark(provider, child, TODAY, 'present');
   await runJobsAfter(2);
-  assert.deepEqual(await listFeed(parent, 'absence'), []);
+  assert.deepEqual(await listFeedTexts(parent, 'absence'), []);
 });
 
 test('an absence that is marked anew gets ten minutes of its own', async () => {
@@ -66,16 +71,16 @@ test('an absence that is marked anew gets ten minutes of its own', async () => {
   await runJobsAfter(8);
   for (const mark of ['present', 'absent']) await saveMark(provider, child, TODAY, mark);
   await runJobsAfter(3);
-  assert.equal((await listFeed(parent, 'absence')).length, 0);
+  assert.equal((await listFeedTexts(parent, 'absence')).length, 0);
   await runJobsAfter(8);
-  assert.equal((await listFeed(parent, 'absence')).length, 1);
+  assert.equal((await listFeedTexts(parent, 'absence')).length, 1);
 });
 
 test('filling in past weeks sends no alert', async () => {
   const { provider, parent, child } = await createClassWithParent(backend);
   await saveDailyMarks(provider, child, '2026-05-31', Array(7).fill('absent'));
   await runJobsAfter(11);
-  assert.deepEqual(await listFeed(parent, 'absence'), []);
+  assert.deepEqual(await listFeedTexts(parent, 'absence'), []);
 });
 
 test('a parent who was alerted is told of a later correction', async () => {
@@ -83,7 +88,7 @@ test('a parent who was alerted is told of a later correction', async () => {
   await saveMark(provider, child, TODAY, 'absent');
   await runJobsAfter(11);
   await saveMark(provider, child, TODAY, 'late');
-  assert.match((await listFeed(parent, 'absence'))[0], /^Correction: Diya Nair was late/);
+  assert.match((await listFeedTexts(parent, 'absence'))[0], /^Correction: Diya Nair was late/);
 });
 
 test('a parent who turned absences off in Settings gets no alert', async () => {
@@ -91,7 +96,7 @@ test('a parent who turned absences off in Settings gets no alert', async () => {
   await parent.put('/my/absence-alerts', { enabled: false });
   await saveMark(provider, child, TODAY, 'absent');
   await runJobsAfter(11);
-  assert.deepEqual(await listFeed(parent, 'absence'), []);
+  assert.deepEqual(await listFeedTexts(parent, 'absence'), []);
 });
 
 test('a holiday that covers marks asks what to do, with their number', async () => {
@@ -163,7 +168,7 @@ test('a parent of two in a cancelled class is told once, with the reason', async
     date: TOMORROW,
     note: 'Power cut',
   });
-  assert.deepEqual(await listFeed(parent, 'schedule'), [
+  assert.deepEqual(await listFeedTexts(parent, 'schedule'), [
     'Class cancelled: Class 10 Maths | Tue, 9 Jun, 4:00 – 5:30 pm, at Bright Minds Tuition. Power cut',
   ]);
 });
@@ -171,14 +176,14 @@ test('a parent of two in a cancelled class is told once, with the reason', async
 test('cancelling a past class tells no one', async () => {
   const { provider, batch, parent } = await createClassWithParent(backend);
   await addCalendarEntry(provider, { kind: 'cancellation', batchId: batch.id, date: '2026-06-07' });
-  assert.deepEqual(await listFeed(parent, 'schedule'), []);
+  assert.deepEqual(await listFeedTexts(parent, 'schedule'), []);
 });
 
 test('cancelling a class of an archived batch tells no one', async () => {
   const { provider, batch, parent } = await createClassWithParent(backend);
   await provider.patch(`/batches/${batch.id}`, { archived: true });
   await addCalendarEntry(provider, { kind: 'cancellation', batchId: batch.id, date: TODAY });
-  assert.deepEqual(await listFeed(parent, 'schedule'), []);
+  assert.deepEqual(await listFeedTexts(parent, 'schedule'), []);
 });
 
 test('students are told when a cancelled class is restored', async () => {
@@ -189,7 +194,7 @@ test('students are told when a cancelled class is restored', async () => {
     date: TODAY,
   });
   await provider.delete(`/calendar-entries/${id}`);
-  assert.match((await listFeed(parent, 'schedule'))[0], /^Class back on: Class 10 Maths/);
+  assert.match((await listFeedTexts(parent, 'schedule'))[0], /^Class back on: Class 10 Maths/);
 });
 
 test('an extra class becomes the learner’s next class', async () => {

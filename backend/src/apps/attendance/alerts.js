@@ -4,7 +4,7 @@ import { runInTransaction } from '../../platform/context.js';
 import { enqueueJob } from '../../platform/jobs.js';
 import { createNotifications } from '../notifications/service.js';
 import * as queries from './alertQueries.js';
-import { lockAttendance } from './marks.js';
+import { lockAttendance } from './lock.js';
 
 const ALERT_DELAY_MS = 10 * MINUTE_MS;
 
@@ -25,47 +25,38 @@ export const scheduleAbsenceAlerts = async (context, schedule, { date, changes, 
   );
 };
 
+const buildAlert = (absence, title) => ({
+  userId: absence.learnerId,
+  actorId: absence.ownerId,
+  kind: 'absence',
+  title,
+  body: `${absence.batchName} on ${formatDate(absence.date)}, at ${absence.listingName}`,
+  path: `/enrolments/${absence.enrolmentId}?month=${getMonth(absence.date)}`,
+});
+
 export const sendAbsenceAlerts = (outerContext, { listingId, enrolmentIds, date, markedAt }) =>
   runInTransaction(outerContext, async (context) => {
     await lockAttendance(context, listingId);
     const absences = await queries.claimAbsenceAlerts(context.db, { enrolmentIds, date, markedAt });
     await createNotifications(
       context,
-      absences.map((absence) => ({
-        userId: absence.learnerId,
-        actorId: absence.ownerId,
-        kind: 'absence',
-        title: `${absence.studentName} was absent`,
-        body: `${absence.batchName} on ${formatDate(date)}, at ${absence.listingName}`,
-        path: `/enrolments/${absence.enrolmentId}?month=${getMonth(date)}`,
-      })),
+      absences.map((absence) => buildAlert(absence, `${absence.studentName} was absent`)),
     );
   });
 
-/** Tells each parent who was alerted to an absence that `changes` replace. */
-export const retractAbsenceAlerts = async (context, user, schedule, { date, changes }) => {
+const describeCorrection = ({ studentName, mark }) =>
+  `Correction: ${studentName} ${mark ? `was ${mark}` : 'is no longer marked absent'}`;
+
+/** Tells each parent who was alerted to an absence that the stored `changes` replace. */
+export const retractAbsenceAlerts = async (context, changes) => {
   const corrections = changes.filter(
-    ({ mark, previousMark, learnerId }) =>
-      learnerId && previousMark === 'absent' && mark !== 'absent',
+    ({ mark, previousMark }) => previousMark === 'absent' && mark !== 'absent',
   );
   if (corrections.length === 0) return;
-  const alertedIds = await queries.deleteAbsenceAlerts(
-    context.db,
-    corrections.map(({ enrolmentId }) => enrolmentId),
-    date,
-  );
+  const absences = await queries.deleteAbsenceAlerts(context.db, corrections);
   await createNotifications(
     context,
-    corrections
-      .filter(({ enrolmentId }) => alertedIds.includes(enrolmentId))
-      .map(({ learnerId, studentName, enrolmentId, mark }) => ({
-        userId: learnerId,
-        actorId: user.id,
-        kind: 'absence',
-        title: `Correction: ${studentName} ${mark ? `was ${mark}` : 'is no longer marked absent'}`,
-        body: `${schedule.batchName} on ${formatDate(date)}, at ${schedule.listingName}`,
-        path: `/enrolments/${enrolmentId}?month=${getMonth(date)}`,
-      })),
+    absences.map((absence) => buildAlert(absence, describeCorrection(absence))),
   );
 };
 

@@ -4,8 +4,10 @@ import { ConflictError, requireFound } from '../../platform/errors.js';
 import { getOwnedListing } from '../listings/service.js';
 import * as queries from './calendarQueries.js';
 import { announceClassChange } from './classChanges.js';
+import { retractHoliday } from './holidayNotices.js';
+import { lockAttendance } from './lock.js';
 import { listCoveredMarks } from './markQueries.js';
-import { clearMarks, lockAttendance } from './marks.js';
+import { clearMarks } from './marks.js';
 import { addCalendarEntries, getOwnedSchedule, getVisibleEnrolment } from './schedules.js';
 
 const MAX_LISTED_HOLIDAYS = 500;
@@ -94,6 +96,7 @@ export const deleteCalendarEntry = async (context, user, id) => {
   const entry = await getCalendarEntry(context, user, id);
   await lockAttendance(context, entry.listingId);
   const dayBefore = entry.batchId && (await getClassDay(context, user, entry));
+  if (entry.announcedAt) await retractHoliday(context, entry);
   await queries.deleteEntry(context.db, id);
   if (dayBefore) {
     await announceClassChange(context, user, dayBefore, await getClassDay(context, user, entry));

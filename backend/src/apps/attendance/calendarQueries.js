@@ -51,3 +51,38 @@ export const listLinkedEnrolments = (db, batchId, date) =>
        and :date between e.joined_at and coalesce(e.left_at, 'infinity')`,
     { batchId, date },
   );
+
+/** True while the holiday `c` of the listing `l` has not ended at `:now`. */
+const IS_HOLIDAY_AHEAD = `c."to" >= (cast(:now as timestamptz) at time zone l.time_zone)::date`;
+
+/** Marks the holidays that begin within `noticeHours` as announced, and returns their ids. */
+export const claimDueHolidays = async (db, now, noticeHours) => {
+  const rows = await queryRows(
+    db,
+    `update calendar_entries c set announced_at = :now from listings l
+     where l.id = c.listing_id and c.kind = 'holiday' and c.announced_at is null
+       and ${IS_HOLIDAY_AHEAD}
+       and (c."from" - :noticeHours * interval '1 hour') at time zone l.time_zone <= :now
+     returning c.id`,
+    { now, noticeHours },
+  );
+  return rows.map(({ id }) => id);
+};
+
+/** Lists, for each of `holidayIds` that has not ended, each account whose child loses a class to it. */
+export const listHolidayRecipients = (db, holidayIds, now) =>
+  queryRows(
+    db,
+    `select distinct on (c.id, s.learner_id) s.learner_id, e.id as enrolment_id,
+       c.note, c."from", c."to", l.name as listing_name, l.owner_id
+     from calendar_entries c
+     join listings l on l.id = c.listing_id
+     join batches b on b.listing_id = l.id and not b.archived
+     join enrolments e on e.batch_id = b.id
+     join students s on s.id = e.student_id and s.learner_id is not null
+     where c.id = any(:holidayIds) and ${IS_HOLIDAY_AHEAD} and exists (
+       select from generate_series(0, 6) day_offset,
+         lateral (select greatest(c."from", e.joined_at) + day_offset as date) class
+       where class.date <= least(c."to", e.left_at) and extract(dow from class.date) = any(b.days))`,
+    { holidayIds, now },
+  );

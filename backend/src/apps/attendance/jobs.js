@@ -1,3 +1,6 @@
-import { sendAbsenceAlerts } from './service.js';
+import { announceHolidays, sendAbsenceAlerts } from './service.js';
 
-export const jobs = [{ name: 'sendAbsenceAlerts', run: sendAbsenceAlerts }];
+export const jobs = [
+  { name: 'sendAbsenceAlerts', run: sendAbsenceAlerts },
+  { name: 'announceHolidays', schedule: '*/5 * * * *', run: announceHolidays },
+];

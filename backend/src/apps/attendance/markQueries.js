@@ -51,7 +51,7 @@ export const writeMarks = (db, changes, now) =>
 export const listMarksOutside = (db, enrolmentId, { joinedAt, leftAt = null }) =>
   queryRows(
     db,
-    `select enrolment_id, batch_id, date from attendance
+    `select enrolment_id, batch_id, date, mark from attendance
      where enrolment_id = :enrolmentId and (date < :joinedAt or date > :leftAt)`,
     { enrolmentId, joinedAt, leftAt },
   );
@@ -68,7 +68,7 @@ export const listCoveredMarks = (db, { listingId, batchId, studentId, from, to }
       ...(studentId && { 'e.studentId': studentId }),
     })
     .whereBetween('t.date', [from, to])
-    .select('a.enrolmentId', 'a.batchId', 'a.date');
+    .select('a.enrolmentId', 'a.batchId', 'a.date', 'a.mark');
 
 /** Lists the latest corrections to the days `from` to `to` in each of `batchIds`. */
 export const listMarkChanges = (db, batchIds, { from, to }) =>

@@ -1,19 +1,22 @@
-import { acquireLock } from '../../platform/database.js';
+import { retractAbsenceAlerts } from './alerts.js';
+import { lockAttendance } from './lock.js';
 import * as queries from './markQueries.js';
 import { getVisibleEnrolment } from './schedules.js';
 
-/** Serializes a listing's writes to marks and calendar entries, until the transaction ends. */
-export const lockAttendance = ({ db }, listingId) => acquireLock(db, `attendance:${listingId}`);
-
-/** Stores `changes` and keeps the values that they replace. The caller holds `lockAttendance`. */
-export const writeMarks = async ({ db, clock }, changes, now = clock.now()) => {
-  if (changes.length > 0) await queries.writeMarks(db, changes, now);
+/**
+ * Stores `changes`, keeps the values that they replace, and corrects the absence alerts that they make
+ * untrue. The caller holds `lockAttendance`.
+ */
+export const writeMarks = async (context, changes, now = context.clock.now()) => {
+  if (changes.length === 0) return;
+  await queries.writeMarks(context.db, changes, now);
+  await retractAbsenceAlerts(context, changes);
 };
 
 export const clearMarks = (context, marks) =>
   writeMarks(
     context,
-    marks.map((row) => ({ ...row, mark: null, note: '' })),
+    marks.map((row) => ({ ...row, previousMark: row.mark, mark: null, note: '' })),
   );
 
 /** Counts the enrolment's marks before `range.joinedAt` or after `range.leftAt`. */

@@ -1,9 +1,10 @@
 import { isEnrolledOn } from '@chalklane/common/attendance/schedule';
 import { formatDate } from '@chalklane/common/dates';
 import { ConflictError, requireFound } from '../../platform/errors.js';
-import { retractAbsenceAlerts, scheduleAbsenceAlerts } from './alerts.js';
+import { scheduleAbsenceAlerts } from './alerts.js';
+import { lockAttendance } from './lock.js';
 import * as queries from './markQueries.js';
-import { lockAttendance, writeMarks } from './marks.js';
+import { writeMarks } from './marks.js';
 import { getOwnedSchedule } from './schedules.js';
 
 /** Lists those enrolled on `date`, and anyone else with a stored mark. It stores nothing. */
@@ -56,5 +57,4 @@ export const saveRegister = async (context, user, { batchId, date, marks, allowS
   const markedAt = context.clock.now();
   await writeMarks(context, changes, markedAt);
   await scheduleAbsenceAlerts(context, schedule, { date, changes, markedAt });
-  await retractAbsenceAlerts(context, user, schedule, { date, changes });
 };

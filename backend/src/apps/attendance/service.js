@@ -7,6 +7,7 @@ export {
   listHolidays,
 } from './calendar.js';
 export { exportRegisterCsv, exportRegisterPdf } from './exports.js';
+export { announceHolidays } from './holidayNotices.js';
 export { getInsights, listBatchTrends, setThreshold } from './insights.js';
 export { clearMarksOutside, countMarksOutside } from './marks.js';
 export { listMyClasses } from './myClasses.js';

@@ -10,7 +10,7 @@ export const NOTIFICATION_KINDS = {
   schedule: {
     icon: 'calendar-outline',
     tone: 'language',
-    labels: { learner: 'Cancelled and extra classes' },
+    labels: { learner: 'Holidays and class changes' },
   },
   update: { icon: 'megaphone-outline', tone: 'fitness', labels: { learner: 'Class updates' } },
   fee: { icon: 'wallet-outline', tone: 'success', labels: { learner: 'Fees and reminders' } },

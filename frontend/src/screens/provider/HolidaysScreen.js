@@ -41,7 +41,7 @@ const HolidaySheet = ({ listingId, today, onClose }) => {
         name="note"
         label="Name"
         placeholder="Diwali, summer break…"
-        hint="It covers every batch, and shows on your students’ calendars."
+        hint="It covers every batch. Parents see it on the calendar, and are told two days before."
       />
       <DateRangeFields form={form} />
       {listings.length > 1 && (
