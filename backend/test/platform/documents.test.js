@@ -23,3 +23,9 @@ test('a PDF embeds a font for each script in its text', async () => {
 test('text that is wider than its box ends with an ellipsis', async () => {
   assert.match(await extractPdfText(await renderText('word '.repeat(50), 100)), /^word.{5,25}…$/);
 });
+
+test('text is cut at the same point when its words come from the cache', async () => {
+  const text = 'Quarterly examination timetable';
+  const firstText = await extractPdfText(await renderText(text, 100));
+  assert.equal(await extractPdfText(await renderText(text, 100)), firstText);
+});

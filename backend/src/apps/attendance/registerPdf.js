@@ -87,14 +87,24 @@ const drawTitle = (pdf, batch, month) => {
 };
 
 /** Each of `cells` is `{text, tone?}`, for the column at the same index. */
-const drawRow = (pdf, { y, label, cells, columns, isBold = false }) => {
-  const style = { y: y + 2, size: 7.5, isBold, color: COLORS.text };
-  drawText(pdf, label, { ...style, x: LEFT + 5, width: NAME_WIDTH - 10 });
+const drawRow = (pdf, { y: top, label, cells, columns, isBold = false }) => {
+  const y = top + 2;
+  const size = 7.5;
+  drawText(pdf, label, {
+    x: LEFT + 5,
+    y,
+    width: NAME_WIDTH - 10,
+    size,
+    isBold,
+    color: COLORS.text,
+  });
   cells.forEach(({ text = '', tone = 'text' }, index) => {
     if (text === '') return;
     drawText(pdf, text, {
-      ...style,
-      ...columns[index],
+      x: columns[index].x,
+      y,
+      width: columns[index].width,
+      size,
       align: 'center',
       color: COLORS[tone],
       // Absences have to stand out on a black-and-white printout too.

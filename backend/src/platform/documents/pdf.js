@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { LRUCache } from 'lru-cache';
 
 const require = createRequire(import.meta.url);
 
@@ -16,11 +17,10 @@ const NOTO_SCRIPTS = [
   'Telugu',
 ];
 const SCRIPT_CLASSES = NOTO_SCRIPTS.map((script) => `\\p{Script=${script}}`);
+const SCRIPT_PATTERNS = SCRIPT_CLASSES.map((scriptClass) => new RegExp(`^${scriptClass}`, 'u'));
 const RUN_PATTERN = new RegExp(
   [
-    ...NOTO_SCRIPTS.map(
-      (script, index) => `(?<${script}>(?:${SCRIPT_CLASSES[index]}\\p{Join_Control}?)+)`,
-    ),
+    ...SCRIPT_CLASSES.map((scriptClass) => `(?:${scriptClass}\\p{Join_Control}?)+`),
     `[^${SCRIPT_CLASSES.join('')}]+`,
   ].join('|'),
   'gu',
@@ -35,41 +35,55 @@ const getFontPath = (script, isBold) => {
   return require.resolve(`@expo-google-fonts/${packageName}/${weight}/${family}_${weight}.ttf`);
 };
 
+// Inter's contextual forms take four fifths of its shaping time, and turn a typed "->" into an arrow.
+const LATIN_FEATURES = { calt: false, frac: false, numr: false, dnom: false };
+const MAX_CACHED_WORDS = 2000;
+
+/** Opens a font whose shaped words are kept across documents; pdfkit keeps them within one. */
+const openFont = (script, isBold) => {
+  const font = require('fontkit').openSync(getFontPath(script, isBold));
+  const glyphRuns = new LRUCache({
+    max: MAX_CACHED_WORDS,
+    memoMethod: (word) => font.layout(word, script ? {} : { ...LATIN_FEATURES }),
+  });
+  const layOutWord = (word) => {
+    const glyphRun = glyphRuns.memo(word);
+    // pdfkit scales the positions in place.
+    const positions = glyphRun.positions.map((position) => ({ ...position }));
+    return Object.create(glyphRun, { positions: { value: positions } });
+  };
+  return Object.create(font, { layout: { value: layOutWord } });
+};
+
 const fontsByStyle = new Map();
 
 /** Parsing a font costs several times as much as drawing a page, so documents share parsed fonts. */
 const loadFont = (script, isBold) => {
   const key = `${script}:${isBold}`;
-  if (!fontsByStyle.has(key)) {
-    fontsByStyle.set(key, require('fontkit').openSync(getFontPath(script, isBold)));
-  }
+  if (!fontsByStyle.has(key)) fontsByStyle.set(key, openFont(script, isBold));
   return fontsByStyle.get(key);
 };
 
-const measureRuns = (pdf, text, { size, isBold }) =>
-  [...text.matchAll(RUN_PATTERN)].map((match) => {
-    const font = loadFont(
-      NOTO_SCRIPTS.find((script) => match.groups[script]),
-      isBold,
-    );
-    return {
-      text: match[0],
-      font,
-      width: pdf.font(font).fontSize(size).widthOfString(match[0]),
-    };
+/** Returns the `width` of `text` on one line, and its `runs`, each `{text, font, width}`. */
+const measureLine = (pdf, text, { size, isBold }) => {
+  const runs = (text.match(RUN_PATTERN) ?? []).map((runText) => {
+    const script = NOTO_SCRIPTS.find((_, index) => SCRIPT_PATTERNS[index].test(runText));
+    const font = loadFont(script, isBold);
+    return { text: runText, font, width: pdf.font(font, size).widthOfString(runText) };
   });
+  return { runs, width: runs.reduce((total, run) => total + run.width, 0) };
+};
 
-const measureWidth = (pdf, text, style) =>
-  measureRuns(pdf, text, style).reduce((total, run) => total + run.width, 0);
-
-const truncateLine = (pdf, line, style) => {
-  if (measureWidth(pdf, line, style) <= style.width) return line;
+/** Measures `text`, cut short with an ellipsis if it is wider than `style.width`. */
+const fitLine = (pdf, text, style) => {
+  const line = measureLine(pdf, text, style);
+  if (line.width <= style.width) return line;
   let prefix = '';
-  for (const { segment } of graphemeSegmenter.segment(line)) {
-    if (measureWidth(pdf, `${prefix}${segment}…`, style) > style.width) break;
+  for (const { segment } of graphemeSegmenter.segment(text)) {
+    if (measureLine(pdf, `${prefix}${segment}…`, style).width > style.width) break;
     prefix += segment;
   }
-  return `${prefix}…`;
+  return measureLine(pdf, `${prefix}…`, style);
 };
 
 const wrapLines = (pdf, text, style, maxLines) => {
@@ -78,11 +92,11 @@ const wrapLines = (pdf, text, style, maxLines) => {
   for (const word of words) {
     const extendedLine = `${lines.at(-1)} ${word}`;
     const startsNewLine =
-      lines.length < maxLines && measureWidth(pdf, extendedLine, style) > style.width;
+      lines.length < maxLines && measureLine(pdf, extendedLine, style).width > style.width;
     if (startsNewLine) lines.push(word);
     else lines[lines.length - 1] = extendedLine;
   }
-  return lines.map((line) => truncateLine(pdf, line, style));
+  return lines.map((line) => fitLine(pdf, line, style));
 };
 
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
@@ -108,9 +122,9 @@ export const drawText = (pdf, text, options) => {
   const lines = wrapLines(pdf, String(text), style, maxLines);
   pdf.fillColor(color);
   lines.forEach((line, lineIndex) => {
-    let runX = x + (width - measureWidth(pdf, line, style)) * ALIGNMENT_FACTORS[align];
+    let runX = x + (width - line.width) * ALIGNMENT_FACTORS[align];
     const baselineY = y + size + lineIndex * size * LINE_HEIGHT;
-    for (const run of measureRuns(pdf, line, style)) {
+    for (const run of line.runs) {
       pdf
         .font(run.font)
         .text(run.text, runX, baselineY, { lineBreak: false, baseline: 'alphabetic' });
@@ -124,7 +138,7 @@ export const drawText = (pdf, text, options) => {
 export const buildPdf = async (options, drawPages) => {
   // pdfkit is large and rarely needed, so it is loaded on first use.
   const { default: PDFDocument } = await import('pdfkit');
-  const pdf = new PDFDocument({ size: 'A4', margin: 0, ...options });
+  const pdf = new PDFDocument({ size: 'A4', margin: 0, font: null, ...options });
   await drawPages(pdf);
   pdf.end();
   return buffer(pdf);
