@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createAllRecords } from '../../../test/factories/allRecords.js';
+import { createThread } from '../../../test/factories/leads.js';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/platform/migrations.js';
 import { setUpBackend } from '../setUpBackend.js';
 
@@ -27,3 +28,10 @@ for (const [release, version] of Object.entries(RELEASED_SCHEMAS)) {
     assert.deepEqual(await Promise.all([provider, learner].map(readAccount)), expectedAccounts);
   });
 }
+
+test('a lead of 1.0.0 is found by name after an upgrade', async () => {
+  const { provider } = await createThread(backend, { studentName: 'Tara' });
+  await revertMigrationsAfter(RELEASED_SCHEMAS['1.0.0']);
+  await migrateDatabase(backend.context);
+  assert.equal((await provider.get('/leads?q=tara')).items.length, 1);
+});

@@ -37,16 +37,17 @@ export const listStudents = (db, { listingIds, learnerId, filter, words, digits,
   queryRows(
     db,
     `select s.*, array(select b.name from ${CURRENT_BATCHES} order by b.name) as batch_names
-     from (
+     from unnest(:listingIds::uuid[]) listing (id)
+     cross join lateral (
        select s.id, s.listing_id, s.learner_id, s.name, ${VISIBLE_PHONE} as phone
        from students s ${SHARED_PHONE_JOIN}
-       where s.listing_id = any(:listingIds) and ${FILTER_CONDITIONS[filter]}
+       where s.listing_id = listing.id and ${FILTER_CONDITIONS[filter]}
          and (s.name ilike all(:namePatterns) or strpos(${VISIBLE_PHONE}, :digits) > 0)
          ${learnerId ? 'and s.learner_id = :learnerId' : ''}
          ${after ? 'and (lower(s.name), s.id) > (lower(:afterName), :afterId)' : ''}
        order by lower(s.name), s.id limit :limit
      ) s
-     order by lower(s.name), s.id`,
+     order by lower(s.name), s.id limit :limit`,
     {
       listingIds,
       namePatterns: words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),

@@ -19,12 +19,13 @@ const MESSAGE_SEARCH_WINDOW_MS = 90 * DAY_MS;
 const MAX_FOLLOW_UPS = 20;
 
 /** Builds a lead as `user` may see it from a row of `inboxQueries`. */
-const presentLead = (context, user, { note, followUpDate, learnerPhone, ...row }) => {
+const presentLead = (context, user, row) => {
   const isProvider = user.id === row.providerId;
   return {
     ...row,
-    ...(isProvider && { note, followUpDate }),
-    ...(learnerPhone && { learnerPhone }),
+    note: isProvider ? row.note : undefined,
+    followUpDate: isProvider ? row.followUpDate : undefined,
+    learnerPhone: row.learnerPhone ?? undefined,
     learnerPhotoUrl: row.learnerPhotoId && getThumbnailUrl(context, row.learnerPhotoId),
     listingPhotoUrl: row.listingPhotoId && getThumbnailUrl(context, row.listingPhotoId),
     listingPhone: row.listingPublished ? row.listingPhone : null,

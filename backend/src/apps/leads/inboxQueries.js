@@ -47,13 +47,14 @@ const selectLeadDetails = (db) =>
 export const findLeadDetails = (db, userId, id) =>
   selectLeadDetails(db).where('l.id', id).modify(filterByParty, userId).first();
 
-const filterBySearch = (query, { searchText, messageSearchCutoff }, nameColumn) =>
+/** `namesSql` is an expression for the names to search, in lower case. */
+const filterBySearch = (query, { searchText, messageSearchCutoff }, namesSql) =>
   query.whereRaw(
-    `(strpos(lower(concat_ws(' ', :nameColumn:, l.student_name)), lower(:searchText)) > 0
+    `(strpos(${namesSql}, lower(:searchText)) > 0
       or (l.last_message_at > :messageSearchCutoff and (
         select true from messages m
         where m.lead_id = l.id and strpos(lower(m.text), lower(:searchText)) > 0 limit 1)))`,
-    { nameColumn, searchText, messageSearchCutoff },
+    { searchText, messageSearchCutoff },
   );
 
 const limitToPage = (query, { before, limit }) => {
@@ -67,7 +68,8 @@ export const listLearnerLeads = (db, learnerId, filter) => {
     .whereIn('l.status', filter.statuses);
   if (filter.listingId) query.where('l.listingId', filter.listingId);
   if (filter.unread) query.whereRaw('l.learner_unread_count > 0');
-  if (filter.searchText) query.modify(filterBySearch, filter, 'listing.name');
+  if (filter.searchText)
+    query.modify(filterBySearch, filter, "lower(concat_ws(' ', listing.name, l.student_name))");
   return query.modify(limitToPage, filter);
 };
 
@@ -87,12 +89,11 @@ const selectLatestIds = (db, listingIds, filter) => {
 
 const selectMatchingIds = (db, listingIds, filter) => {
   const query = db({ l: 'leads' })
-    .join({ learner: 'users' }, 'learner.id', 'l.learnerId')
     .select('l.id')
     .whereIn('l.listingId', listingIds)
     .whereIn('l.status', filter.statuses);
   if (filter.unread) query.whereRaw('l.provider_unread_count > 0');
-  if (filter.searchText) query.modify(filterBySearch, filter, 'learner.name');
+  if (filter.searchText) query.modify(filterBySearch, filter, 'l.search_names');
   return query.modify(limitToPage, filter);
 };
 
