@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useAuth } from '../context/AuthContext';
 import { prefetchBatchData } from '../hooks/batches';
 import { prefetchNotificationData } from '../hooks/notifications';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useHasFirstScreenLoaded } from '../hooks/useHasFirstScreenLoaded';
 import { attendanceKeys, prefetchAttendanceData } from './attendanceCache';
 import { prefetchFeeData } from './feeCache';
@@ -38,7 +39,8 @@ const ProviderPrefetcher = () => {
   useQuery({
     queryKey: [...attendanceKeys.all, 'prefetch'],
     queryFn: runPrefetchers,
-    enabled: useHasFirstScreenLoaded(),
+    // The delay lets the first screen draw before the replies compete with it.
+    enabled: useDebouncedValue(useHasFirstScreenLoaded()),
     // Without data, an invalidation during the first run would not start another.
     initialData: null,
     initialDataUpdatedAt: 0,
