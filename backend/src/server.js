@@ -3,11 +3,7 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { authenticateRequest } from './apps/accounts/service.js';
 import { attachSocketHub } from './apps/realtime/service.js';
@@ -17,6 +13,7 @@ import { handleError } from './platform/http/errorHandler.js';
 import { guardInput } from './platform/http/inputGuard.js';
 import { acceptEmptyJsonBodies } from './platform/http/requestBody.js';
 import { registerRoute } from './platform/http/routes.js';
+import { compileSerializer } from './platform/http/serializer.js';
 import { closeConnectionsOnShutdown } from './platform/http/shutdown.js';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -46,7 +43,7 @@ export const buildServer = async (context, { plugins = [] } = {}) => {
     frameworkErrors: handleError,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
     throw new NotFoundError();

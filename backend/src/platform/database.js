@@ -24,8 +24,10 @@ const toCamelCase = (name) => name.replace(/_([a-z])/g, (_, letter) => letter.to
 const camelizeRows = (rows) => {
   if (typeof rows[0] !== 'object' || rows[0] === null) return rows;
   const namePairs = Object.keys(rows[0]).map((column) => [column, toCamelCase(column)]);
+  // V8 turns an object that gains this many computed keys into a hash table, which is slow to copy.
+  const emptyRecord = Object.fromEntries(namePairs.map(([, property]) => [property, null]));
   return rows.map((row) => {
-    const record = {};
+    const record = { ...emptyRecord };
     for (const [column, property] of namePairs) record[property] = row[column];
     return record;
   });
@@ -46,12 +48,19 @@ export const getConnectionOptions = ({ databaseUrl }) => ({
   types,
 });
 
+// Compiling a query takes longer than any request's query runs. The page cost is that of an SSD; at the
+// default, which is for spinning disks, the planner scans a whole table to join a few hundred rows.
+const configureSession = (connection, callback) =>
+  connection.query('set jit = off; set random_page_cost = 1.1', (error) =>
+    callback(error, connection),
+  );
+
 /** Creates a knex instance that maps camelCase identifiers to snake_case columns and back. */
 export const createDatabase = ({ databaseUrl, databasePoolSize }, logger) =>
   knex({
     client: 'pg',
     connection: getConnectionOptions({ databaseUrl }),
-    pool: { min: 0, max: databasePoolSize },
+    pool: { min: 0, max: databasePoolSize, afterCreate: configureSession },
     log: { warn: (message) => logger.warn(message), error: (message) => logger.error(message) },
     acquireConnectionTimeout: 10_000,
     // Keeps bound values, which are users' data, out of error messages and logs.

@@ -35,8 +35,9 @@ export const listProviderEntries = (db, ownerId) =>
 export const deleteProviderEntries = (db, ownerId) => selectProviderEntries(db, ownerId).delete();
 
 export const countProviderMarks = async (db, ownerId) => {
-  const { markCount } = await db('dailyAttendanceTotals as t')
-    .join('batches as b', 'b.id', 't.batchId')
+  const { markCount } = await db('enrolmentAttendanceTotals as t')
+    .join('enrolments as e', 'e.id', 't.enrolmentId')
+    .join('batches as b', 'b.id', 'e.batchId')
     .whereIn('b.listingId', selectOwnedListingIds(db, ownerId))
     .sum('t.markedCount as markCount')
     .first();

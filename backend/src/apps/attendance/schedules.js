@@ -11,11 +11,9 @@ export const getTodayRange = ({ clock }) => {
 };
 
 /** Adds the listing's `utcOffsetMinutes`, and `today` and `createdOn` in its zone, to batch rows. */
-export const addLocalDates = (context, batches) => {
-  const timeZones = [...new Set(batches.map(({ timeZone }) => timeZone))];
-  const offsets = new Map(timeZones.map((zone) => [zone, getUtcOffsetMinutes(context, zone)]));
-  return batches.map((batch) => {
-    const utcOffsetMinutes = offsets.get(batch.timeZone);
+export const addLocalDates = (context, batches) =>
+  batches.map((batch) => {
+    const utcOffsetMinutes = getUtcOffsetMinutes(context, batch.timeZone);
     return {
       ...batch,
       utcOffsetMinutes,
@@ -23,7 +21,6 @@ export const addLocalDates = (context, batches) => {
       createdOn: getDateAtOffset(utcOffsetMinutes, new Date(batch.createdAt)),
     };
   });
-};
 
 /** Adds the `calendarEntries` that overlap `range` to batch rows, in one query. */
 export const addCalendarEntries = async ({ db }, batches, range) => {

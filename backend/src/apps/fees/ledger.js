@@ -1,15 +1,17 @@
 import { Readable } from 'node:stream';
 import { formatReceiptNumber, METHOD_LABELS, STATUS_LABELS } from '@chalklane/common/fees/format';
-import { listActiveCredits } from '@chalklane/common/fees/record';
 import { formatPlainAmount } from '@chalklane/common/money';
 import { buildCsv, buildCsvRows } from '../../platform/documents/csv.js';
 import { listOwnedListings } from '../listings/service.js';
-import { iterateFeePages } from './lists.js';
+import { LEDGER_COLUMNS } from './listQueries.js';
+import { iterateFeeRows } from './lists.js';
+
+const listPayments = ({ payments }) => payments?.sort(([first], [second]) => first - second) ?? [];
 
 const describePayments = (fee) =>
-  listActiveCredits(fee, 'payment')
+  listPayments(fee)
     .map(
-      ({ receiptNumber, amount, method, paidAt }) =>
+      ([receiptNumber, amount, method, paidAt]) =>
         `No. ${formatReceiptNumber(receiptNumber)}: ${formatPlainAmount(amount, fee.currency)}, ` +
         `${METHOD_LABELS[method]}, ${paidAt}`,
     )
@@ -30,14 +32,14 @@ const CELLS_BY_HEADER = {
   Discount: createAmountCell('discountedAmount'),
   Waived: createAmountCell('waivedAmount'),
   Balance: createAmountCell('balance'),
-  'Last paid on': (fee) => fee.paidAt,
+  'Last paid on': (fee) => listPayments(fee).at(-1)?.at(-1),
   Receipts: describePayments,
 };
 
 async function* generateLedger(context, listings, filters) {
   yield buildCsv([Object.keys(CELLS_BY_HEADER)]);
   const cellBuilders = Object.values(CELLS_BY_HEADER);
-  for await (const fees of iterateFeePages(context, listings, filters)) {
+  for await (const fees of iterateFeeRows(context, listings, filters, LEDGER_COLUMNS)) {
     yield buildCsvRows(fees.map((fee) => cellBuilders.map((buildCell) => buildCell(fee))));
   }
 }

@@ -15,6 +15,14 @@ export const toScopeBindings = ({ batchId = null, studentId = null, month }) => 
   ...(month ? getMonthRange(month) : { from: null, to: null }),
 });
 
+/** The columns of a ledger's row. `payments` is null, or unordered `[receiptNumber, amount, method, paidAt]`. */
+export const LEDGER_COLUMNS = `
+  f.id, f.sort_name, s.name as student_name, b.name as batch_name, l.name as listing_name, f.note,
+  f.due_date, f.status, f.currency, f.amount, f.paid_amount, f.discounted_amount, f.waived_amount,
+  f.balance,
+  (select json_agg(json_build_array(receipt_number, c.amount, method, paid_at)) from fee_credits c
+   where fee_id = f.id and kind = 'payment' and reverted_at is null) as payments`;
+
 // Up to this many students are looked up by id. More are found sooner by reading the list in order.
 const MAX_MATCHED_STUDENT_IDS = 100;
 
@@ -35,27 +43,39 @@ const getSearchBindings = async (db, listingIds, q) => {
  * Lists up to `limit` records after the sort key `afterKey`. Each listing and status is read in the
  * order of its index and the results are merged, so the cost does not grow with the history.
  */
-export const listFees = async (db, listingIds, filters, { afterKey, limit }) => {
+export const listFees = async (
+  db,
+  listingIds,
+  filters,
+  { afterKey, limit, columns = FEE_COLUMNS },
+) => {
   const [direction, operator] = isOldestFirst(filters.status) ? ['asc', '>'] : ['desc', '<'];
-  const [afterDate, afterName, afterId] = afterKey ?? [null, null, null];
+  const [afterDate, afterName, afterId] = afterKey ?? [];
+  // The key's columns can run in opposite directions, so no single comparison follows the index.
+  const indexRanges = afterKey
+    ? [
+        'f.due_date = :afterDate and (f.sort_name, f.id) > (:afterName, :afterId)',
+        `f.due_date ${operator} :afterDate`,
+      ]
+    : ['true'];
+  const selectRange = (rangeCondition) => `(
+    select f.* from fee_records f
+    where f.listing_id = listing.id and f.status = status.name and ${rangeCondition}
+      -- Lets the planner prove that the partial index of unpaid records applies.
+      and f.status = any(:statuses) and ${SCOPE_CONDITION}
+      and (:studentIds::uuid[] is null or f.student_id = any(:studentIds))
+      and (:nameText::text is null or strpos(f.sort_name, lower(:nameText)) > 0)
+    order by f.due_date ${direction}, f.sort_name, f.id limit :limit)`;
   return queryRows(
     db,
     `with page as materialized (
-       select candidate.id
+       select candidate.*
        from unnest(:listingIds::uuid[]) listing (id)
        cross join unnest(:statuses::text[]) status (name)
-       cross join lateral (
-         select f.id, f.due_date, f.sort_name from fee_records f
-         where f.listing_id = listing.id and f.status = status.name and ${SCOPE_CONDITION}
-           -- Lets the planner prove that the partial index of unpaid records applies.
-           and f.status = any(:statuses)
-           and (:studentIds::uuid[] is null or f.student_id = any(:studentIds))
-           and (:nameText::text is null or strpos(f.sort_name, lower(:nameText)) > 0)
-           and (:afterDate::date is null or (f.due_date ${operator}= :afterDate
-             and (f.due_date <> :afterDate or (f.sort_name, f.id) > (:afterName, :afterId))))
-         order by f.due_date ${direction}, f.sort_name, f.id limit :limit) candidate
+       cross join lateral (${indexRanges.map(selectRange).join(' union all ')}) candidate
        order by due_date ${direction}, sort_name, candidate.id limit :limit)
-     select ${FEE_COLUMNS} from page join fee_records f on f.id = page.id ${FEE_JOINS}
+     select ${columns} from page f ${FEE_JOINS}
+     where l.id = any(:listingIds)
      order by f.due_date ${direction}, f.sort_name, f.id`,
     {
       ...toScopeBindings(filters),

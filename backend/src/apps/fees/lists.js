@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { listStatuses } from '@chalklane/common/fees/lists';
 import { dateSchema, idSchema } from '@chalklane/common/schemas/fields';
 import { z } from 'zod';
@@ -7,7 +8,7 @@ import * as listQueries from './listQueries.js';
 import { toFees } from './records.js';
 import { getFeeTotals } from './totals.js';
 
-const EXPORT_PAGE_SIZE = 2000;
+const EXPORT_PAGE_SIZE = 400;
 
 const feeKeySchema = z.tuple([dateSchema, textKeySchema, idSchema]);
 const learnerFeeKeySchema = z.tuple([dateSchema, idSchema]);
@@ -27,18 +28,27 @@ export const listFees = async (context, user, { cursor, pageSize = PAGE_SIZE, ..
   return { ...buildPage(toFees(context, rows), getFeeSortKey, pageSize), totals };
 };
 
-/** Yields every record of `listings` that matches `filters`, in arrays of bounded length. */
-export async function* iterateFeePages(context, listings, filters) {
+/** Yields the `columns` of every record of `listings` that matches `filters`, in bounded arrays. */
+export async function* iterateFeeRows(context, listings, filters, columns) {
   const listingIds = listings.map(({ id }) => id);
-  let afterKey = null;
-  do {
-    const rows = await listQueries.listFees(context.db, listingIds, filters, {
+  const fetchPage = (afterKey) => {
+    const page = listQueries.listFees(context.db, listingIds, filters, {
       afterKey,
       limit: EXPORT_PAGE_SIZE,
+      columns,
     });
-    if (rows.length > 0) yield toFees(context, rows);
-    afterKey = rows.length === EXPORT_PAGE_SIZE ? getFeeSortKey(rows.at(-1)) : null;
-  } while (afterKey);
+    // The consumer may stop before it awaits this page.
+    page.catch(() => {});
+    return page;
+  };
+  let nextPage = fetchPage(null);
+  while (nextPage) {
+    const rows = await nextPage;
+    nextPage = rows.length === EXPORT_PAGE_SIZE && fetchPage(getFeeSortKey(rows.at(-1)));
+    // Lets the next query be sent, so that PostgreSQL runs it while the consumer formats these rows.
+    await yieldToEventLoop();
+    if (rows.length > 0) yield rows;
+  }
 }
 
 /** Returns a page of what a learner's students owe, oldest first, and the sum in each currency. */

@@ -14,7 +14,6 @@ const startBillingRun = async (context, timeZone, batchId = null) => {
 };
 
 const raiseDues = async (db, billingRun) => {
-  await monthlyQueries.disableJit(db);
   await monthlyQueries.insertMonthlyDues(db, billingRun);
   await monthlyQueries.advanceMonthlyFees(db, billingRun);
 };

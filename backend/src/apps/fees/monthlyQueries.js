@@ -48,9 +48,6 @@ export const listMonthlyFeeTimeZones = (db) =>
      from monthly_fees m join batches b on b.id = m.batch_id join listings l on l.id = b.listing_id`,
   );
 
-/** The planner expects 1,000 months from `generate_series`, and would compile each run's SQL. */
-export const disableJit = (db) => db.raw('set local jit = off');
-
 /**
  * Raises the dues of the month that starts on `monthStart`, and of earlier months that the job has
  * not reached. `batchId` is null for every batch in `timeZone`.

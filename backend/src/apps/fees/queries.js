@@ -1,5 +1,4 @@
-import { countRows, queryRow, queryRows } from '../../platform/database.js';
-import { selectOwnedListingIds } from '../../platform/ownership.js';
+import { queryRow, queryRows } from '../../platform/database.js';
 
 /** Joins the record `f` to its student `s`, batch `b` and listing `l`. */
 export const FEE_JOINS = `
@@ -150,5 +149,14 @@ export const updateUnpaidStatuses = (db, listingId, today) =>
     { listingId, today },
   );
 
-export const countOwnedFees = (db, ownerId) =>
-  countRows(db('feeRecords').whereIn('listingId', selectOwnedListingIds(db, ownerId)));
+export const countOwnedFees = async (db, ownerId, maxCount) => {
+  const { count } = await queryRow(
+    db,
+    `select count(*) from (
+       select from fee_records
+       where listing_id = any(array(select id from listings where owner_id = :ownerId))
+       limit :maxCount) counted`,
+    { ownerId, maxCount },
+  );
+  return count;
+};

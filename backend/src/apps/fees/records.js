@@ -15,18 +15,13 @@ const createDuplicateIdError = () =>
   new ConflictError('duplicate_id', 'This id belongs to another record');
 
 /** Converts rows of FEE_COLUMNS into the API's FeeRecords. */
-export const toFees = (context, rows) => {
-  const timeZones = new Set(rows.map(({ timeZone }) => timeZone));
-  const offsetsByZone = new Map(
-    [...timeZones].map((timeZone) => [timeZone, getUtcOffsetMinutes(context, timeZone)]),
-  );
-  return rows.map((row) => ({
-    ...row,
-    ...getLastPaymentFields(row),
+export const toFees = (context, rows) =>
+  rows.map((row) => ({
     hasApp: row.learnerId !== null,
-    utcOffsetMinutes: offsetsByZone.get(row.timeZone),
+    utcOffsetMinutes: getUtcOffsetMinutes(context, row.timeZone),
+    ...getLastPaymentFields(row),
+    ...row,
   }));
-};
 
 /** True if the listing has a fee record or a monthly fee, either of which fixes its currency. */
 export const hasFeeRecords = ({ db }, listingId) => queries.hasFeeRecords(db, [listingId]);

@@ -58,7 +58,7 @@ export const listNamesByKeys = (db, { keys, inexactKeys, country }) =>
 
 /**
  * Returns the closest place in `cellRanges`, or undefined. The ranges are separate conditions so
- * that the planner estimates each from statistics; joined from an array, they trigger slow JIT.
+ * that the planner estimates each from statistics.
  */
 export const findClosestName = (db, { lat, lng }, cellRanges) =>
   queryRow(

@@ -32,7 +32,10 @@ export const describeDeletion = async (context, user) =>
   (await readFromDomains('countPersonalData', context, user))
     .flat()
     .filter(({ count }) => count > 0)
-    .map(({ count, singular, plural }) => formatCount(count, singular, plural));
+    .map(
+      ({ count, isLowerBound, singular, plural }) =>
+        `${isLowerBound ? 'At least ' : ''}${formatCount(count, singular, plural)}`,
+    );
 
 /** Runs in the caller's transaction. The lock stops new rows from referring to the user meanwhile. */
 export const deleteAccount = async (context, user) => {
