@@ -55,6 +55,16 @@ export const formatMonth = (month) => format(parseISO(month), 'MMMM yyyy');
 /** "Jan" */
 export const formatShortMonth = (month) => format(parseISO(month), 'MMM');
 
+const LAST_MINUTE_OF_DAY = DAY_MS / MINUTE_MS - 1;
+
+const toMinuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** Returns the end of the `HH:mm` range once it is moved to `newStart`. It is 23:59 at the latest. */
+export const getMovedEnd = ({ start, end }, newStart) => {
+  const endMinute = toMinuteOfDay(newStart) + toMinuteOfDay(end) - toMinuteOfDay(start);
+  return new Date(Math.min(endMinute, LAST_MINUTE_OF_DAY) * MINUTE_MS).toISOString().slice(11, 16);
+};
+
 /** "4:30 pm" */
 export const formatTime = (time) => format(parseISO(`2000-01-01T${time}`), 'h:mm aaa');
 

@@ -6,6 +6,7 @@ import {
   formatTimeRange,
   getDateAtOffset,
   getMonthRange,
+  getMovedEnd,
   listDates,
 } from '../src/dates.js';
 
@@ -33,4 +34,12 @@ test('a time range repeats the period only across noon', () => {
 test('only consecutive days collapse into a range', () => {
   assert.equal(formatDays([5, 6, 0]), 'Fri–Sun');
   assert.equal(formatDays([1, 3, 5]), 'Mon, Wed, Fri');
+});
+
+test('a moved time range keeps its length', () => {
+  assert.equal(getMovedEnd({ start: '16:00', end: '17:30' }, '06:45'), '08:15');
+});
+
+test('a moved time range ends on the same day', () => {
+  assert.equal(getMovedEnd({ start: '16:00', end: '18:00' }, '23:00'), '23:59');
 });

@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { Field } from './Field';
 import { PickerButton } from './PickerButton';
 
+/** `onPick(value)` is called while the form still holds the previous value. */
 const DateTimeField = ({
   form,
   name,
@@ -15,6 +16,7 @@ const DateTimeField = ({
   initialValue,
   minimum,
   maximum,
+  onPick,
   ...fieldProps
 }) => {
   const { DateTimePicker } = useServices();
@@ -23,6 +25,7 @@ const DateTimeField = ({
 
   const confirmValue = (value) => {
     setIsOpen(false);
+    onPick?.(value);
     field.onChange(value);
   };
 
