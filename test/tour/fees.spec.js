@@ -1,3 +1,4 @@
+import { createFeeParties } from '../factories/fees.js';
 import { createPublishedListing } from '../factories/listings.js';
 import { createProvider } from '../factories/users.js';
 import { getButton, getField, getText } from '../support/screen.js';
@@ -50,6 +51,12 @@ defineTour([
     path: ({ enrolments }) =>
       `/monthly-fees/${enrolments.find(({ studentName }) => studentName === 'Diya Rao').batchId}`,
     expectedText: 'Stop the monthly fee',
+  },
+  {
+    name: 'monthly-fee-new',
+    account: async (backend) => (await createFeeParties(backend)).provider,
+    navigate: (page) => getButton(page, /Set a monthly fee/).click(),
+    expectedText: 'First month',
   },
   {
     name: 'student-fees',

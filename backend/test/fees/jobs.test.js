@@ -169,6 +169,18 @@ test('a student who has left gets no new due', async () => {
   assert.deepEqual(await listUnpaidValues(provider), ['2027-01-10']);
 });
 
+test('a monthly fee whose first month is the next one skips this month', async () => {
+  const { provider } = await createBilledParties({ firstMonth: '2027-02' });
+  await raiseDuesOn('2027-01-31');
+  await raiseDuesOn('2027-02-01');
+  assert.deepEqual(await listUnpaidValues(provider), ['2027-02-10']);
+});
+
+test('a first month in the past does not bill backwards', async () => {
+  const { provider } = await createBilledParties({ firstMonth: '2026-11' });
+  assert.deepEqual(await listUnpaidValues(provider), ['2027-01-10']);
+});
+
 test('the months for which a batch was archived are never billed', async () => {
   const { provider, batch } = await createBilledParties();
   await provider.patch(`/batches/${batch.id}`, { archived: true });

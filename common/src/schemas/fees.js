@@ -76,6 +76,9 @@ export const monthlyFeeSettingsSchema = z.object({
   currency: currencySchema.optional(),
   dueDay: z.int(DUE_DAY_MESSAGE).min(1, DUE_DAY_MESSAGE).max(31, DUE_DAY_MESSAGE),
   overrides: z.array(overrideSchema).max(MAX_BATCH_STUDENTS).default([]),
+  firstMonth: monthSchema
+    .optional()
+    .describe('When the fee is switched on, a later month to start with'),
 });
 
 const creditSchema = z.object({
@@ -156,5 +159,6 @@ export const monthlyFeeSchema = z.object({
   amount: z.int(),
   currency: z.string(),
   dueDay: z.int(),
+  firstMonth: z.string(),
   overrides: z.array(z.object({ enrolmentId: z.string(), amount: z.int() })),
 });

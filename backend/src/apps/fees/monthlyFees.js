@@ -32,7 +32,7 @@ export const listMonthlyFees = ({ db }, user) => monthlyQueries.listMonthlyFees(
 /** Switches a batch's monthly fee on, or changes it, and raises this month's missing dues. */
 export const setMonthlyFee = async (context, user, batchId, settings) => {
   const { db } = context;
-  const { amount, currency, dueDay, overrides } = settings;
+  const { amount, currency, dueDay, overrides, firstMonth } = settings;
   const batch = requireFound(await monthlyQueries.lockBatchListing(db, user.id, batchId));
   if (batch.archived) {
     throw new ConflictError('batch_archived', 'Restore this batch before you set its monthly fee');
@@ -40,11 +40,12 @@ export const setMonthlyFee = async (context, user, batchId, settings) => {
   assertCurrency(currency, batch.currency);
 
   const billingRun = await startBillingRun(context, batch.timeZone, batchId);
+  const startsLater = firstMonth && firstMonth > getMonth(billingRun.today);
   await monthlyQueries.upsertMonthlyFee(db, {
     batchId,
     amount,
     dueDay,
-    startedOn: billingRun.today,
+    startedOn: startsLater ? getMonthRange(firstMonth).from : billingRun.today,
     nextMonth: billingRun.monthStart,
   });
   const overrideCount = await monthlyQueries.replaceOverrides(db, batchId, overrides);

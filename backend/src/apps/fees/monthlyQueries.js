@@ -4,6 +4,7 @@ export const listMonthlyFees = (db, ownerId) =>
   queryRows(
     db,
     `select m.batch_id, b.name as batch_name, m.amount, l.currency, m.due_day,
+       to_char(m.started_on, 'YYYY-MM') as first_month,
        (select coalesce(json_agg(json_build_object('enrolmentId', o.enrolment_id, 'amount', o.amount)
           order by o.enrolment_id), '[]')
         from monthly_fee_overrides o where o.batch_id = m.batch_id) as overrides

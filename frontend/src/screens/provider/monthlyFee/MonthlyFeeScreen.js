@@ -1,6 +1,13 @@
-import { formatMonth, getDateAtOffset, getMonth } from '@chalklane/common/dates';
+import { formatMonth, getDateAtOffset, getMonth, shiftMonth } from '@chalklane/common/dates';
 import { monthlyFeeSettingsSchema } from '@chalklane/common/schemas/fees';
-import { AmountField, FormScreen, NumberField, useSchemaForm } from '../../../components/forms';
+import { useWatch } from 'react-hook-form';
+import {
+  AmountField,
+  ChipsField,
+  FormScreen,
+  NumberField,
+  useSchemaForm,
+} from '../../../components/forms';
 import { QueryScreen } from '../../../components/layout';
 import { Button, Notice } from '../../../components/ui';
 import { useConfirm } from '../../../context/DialogContext';
@@ -28,23 +35,35 @@ const getDefaultSettings = ({ feePlans }) => {
   return { amount, dueDay: DEFAULT_DUE_DAY, overrides: [] };
 };
 
-const ScheduleNotice = ({ listing, isRunning }) => {
-  const monthText = formatMonth(getMonth(getDateAtOffset(listing.utcOffsetMinutes)));
-  return (
-    <Notice
-      icon="repeat-outline"
-      message={
-        isRunning
-          ? 'Each student is billed at the start of every month. A change here doesn’t alter the dues already raised.'
-          : `Each student is billed for ${monthText} now, and then at the start of every month. Earlier months are not billed.`
-      }
-    />
-  );
+const describeSchedule = ({ firstMonth, currentMonth, isRunning }) => {
+  if (firstMonth > currentMonth) {
+    return `Each student is billed at the start of every month, from ${formatMonth(firstMonth)}.`;
+  }
+  return isRunning
+    ? 'Each student is billed at the start of every month. A change here doesn’t alter the dues already raised.'
+    : `Each student is billed for ${formatMonth(currentMonth)} now, and then at the start of every month. Earlier months are not billed.`;
 };
 
+const FirstMonthField = ({ form, currentMonth }) => (
+  <ChipsField
+    form={form}
+    name="firstMonth"
+    label="First month"
+    hint="Already collected this month’s fees? Start with the next."
+    options={[currentMonth, shiftMonth(currentMonth, 1)].map((month) => ({
+      value: month,
+      label: formatMonth(month),
+    }))}
+  />
+);
+
 const MonthlyFeeForm = ({ batch, listing, roster, monthlyFee, navigation }) => {
-  const { amount, dueDay, overrides } = monthlyFee ?? getDefaultSettings(listing);
-  const form = useSchemaForm(monthlyFeeSettingsSchema, { amount, dueDay, overrides });
+  const currentMonth = getMonth(getDateAtOffset(listing.utcOffsetMinutes));
+  const form = useSchemaForm(monthlyFeeSettingsSchema, {
+    ...(monthlyFee ?? getDefaultSettings(listing)),
+    firstMonth: monthlyFee?.firstMonth > currentMonth ? monthlyFee.firstMonth : currentMonth,
+  });
+  const firstMonth = useWatch({ control: form.control, name: 'firstMonth' });
   const setMonthlyFee = useSetMonthlyFee();
   const confirmAction = useConfirm();
   const { showToast, showError } = useToast();
@@ -69,8 +88,12 @@ const MonthlyFeeForm = ({ batch, listing, roster, monthlyFee, navigation }) => {
       submitLabel={monthlyFee ? 'Save' : 'Start monthly fee'}
       onSubmit={saveMonthlyFee}
     >
-      <ScheduleNotice listing={listing} isRunning={Boolean(monthlyFee)} />
+      <Notice
+        icon="repeat-outline"
+        message={describeSchedule({ firstMonth, currentMonth, isRunning: Boolean(monthlyFee) })}
+      />
       <AmountField form={form} name="amount" label="Fee per month" currency={listing.currency} />
+      {!monthlyFee && <FirstMonthField form={form} currentMonth={currentMonth} />}
       <NumberField
         form={form}
         name="dueDay"
@@ -94,6 +117,7 @@ export const MonthlyFeeScreen = ({ navigation, route }) => {
   const monthlyFeesQuery = useMonthlyFees();
   const batch = batchQuery.data;
   const listing = listings.find(({ id }) => id === batch?.listingId);
+  const monthlyFee = monthlyFeesQuery.data?.items.find((item) => item.batchId === batchId);
   const pendingQuery = [
     rosterQuery,
     monthlyFeesQuery,
@@ -108,7 +132,7 @@ export const MonthlyFeeScreen = ({ navigation, route }) => {
           batch={batch}
           listing={listing}
           roster={roster}
-          monthlyFee={monthlyFeesQuery.data.items.find((item) => item.batchId === batchId)}
+          monthlyFee={monthlyFee}
           navigation={navigation}
         />
       )}
