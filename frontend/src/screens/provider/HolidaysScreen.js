@@ -11,6 +11,7 @@ import { List } from '../../components/lists/List';
 import { Fab, RowGroup, Section, SwitchRow } from '../../components/ui';
 import { useListingScope } from '../../context/ListingScopeContext';
 import { useAddCalendarEntry, useHolidays } from '../../hooks/classCalendar';
+import { useResumableWrites } from '../../hooks/useResumableWrites';
 
 const HolidaySheet = ({ listingId, today, onClose }) => {
   const form = useSchemaForm(holidaySchema, {
@@ -22,17 +23,12 @@ const HolidaySheet = ({ listingId, today, onClose }) => {
   });
   const { listings } = useListingScope();
   const [coversAllListings, setCoversAllListings] = useState(false);
-  // A retry after a partial failure skips the listings that already have the holiday.
-  const [savedListingIds] = useState(() => new Set());
-  const addEntry = useAddCalendarEntry();
+  const addEntries = useResumableWrites(useAddCalendarEntry());
 
-  const addHoliday = async (holiday) => {
-    const listingIds = coversAllListings ? listings.map(({ id }) => id) : [listingId];
-    for (const id of listingIds.filter((candidate) => !savedListingIds.has(candidate))) {
-      await addEntry({ ...holiday, listingId: id });
-      savedListingIds.add(id);
-    }
-  };
+  const addHoliday = (holiday) =>
+    addEntries(
+      coversAllListings ? listings.map(({ id }) => ({ ...holiday, listingId: id })) : [holiday],
+    );
 
   return (
     <FormSheet title="Add a holiday" form={form} onSubmit={addHoliday} onClose={onClose}>

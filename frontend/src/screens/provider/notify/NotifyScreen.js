@@ -10,6 +10,7 @@ import { useListingScope } from '../../../context/ListingScopeContext';
 import { useToast } from '../../../context/ToastContext';
 import { useBatches } from '../../../hooks/batches';
 import { useSendUpdate, useUpdateAudience } from '../../../hooks/updates';
+import { useResumableWrites } from '../../../hooks/useResumableWrites';
 import { SentUpdates } from './SentUpdates';
 import { UpdateComposer } from './UpdateComposer';
 
@@ -39,23 +40,52 @@ const SendFooter = ({ form, audience, onSend }) => (
   </>
 );
 
+/** Lists the audiences that can be chosen. An audience gets one update for each of its `targets`. */
+const listChoices = (listings, listingId, batches) =>
+  [
+    {
+      id: 'listing',
+      title: 'All students',
+      subtitle: 'Every running batch',
+      icon: 'albums-outline',
+      targets: [{ listingId }],
+    },
+    listings.length > 1 && {
+      id: 'allListings',
+      title: `All students of all ${listings.length} listings`,
+      icon: 'storefront-outline',
+      targets: listings.map(({ id }) => ({ listingId: id })),
+    },
+    ...batches
+      .filter((batch) => batch.listingId === listingId)
+      .map(({ id, name, activeCount }) => ({
+        id,
+        title: name,
+        subtitle: formatCount(activeCount, 'student'),
+        icon: 'people-outline',
+        targets: [{ listingId, batchId: id }],
+      })),
+  ].filter(Boolean);
+
 /** A screen that was opened from `initialBatch` stays in that batch's listing. */
-const Notifier = ({ activeListing, allBatches, initialBatch }) => {
+const Notifier = ({ allBatches, initialBatch }) => {
+  const { listings, activeListing } = useListingScope();
   const listingId = initialBatch?.listingId ?? activeListing.id;
-  const batches = allBatches.filter((batch) => batch.listingId === listingId);
-  const [selectedId, setSelectedId] = useState(initialBatch?.id);
-  const batch = batches.find(({ id }) => id === selectedId);
-  const target = { listingId, batchId: batch?.id };
+  const batches = allBatches.filter((batch) => !batch.archived || batch === initialBatch);
+  const choices = listChoices(listings, listingId, batches);
+  const [choiceId, setChoiceId] = useState(initialBatch?.id);
+  const choice = choices.find(({ id }) => id === choiceId) ?? choices[0];
 
   const [view, setView] = useState('write');
   const form = useSchemaForm(messageSchema, { title: '', body: '' });
-  const audience = useUpdateAudience(target).data;
-  const sendUpdate = useSendUpdate();
+  const audience = useUpdateAudience(choice.targets);
+  const sendUpdates = useResumableWrites(useSendUpdate().mutateAsync);
   const { showToast } = useToast();
   useUnsavedChangesGuard(form.formState.isDirty);
 
   const sendMessage = async (message) => {
-    await sendUpdate.mutateAsync({ ...target, ...message });
+    const { targets } = audience ?? choice;
+    await sendUpdates(targets.map((target) => ({ ...target, ...message })));
     form.reset();
     setView('sent');
     showToast('Update sent');
@@ -75,10 +105,10 @@ const Notifier = ({ activeListing, allBatches, initialBatch }) => {
       {view === 'write' ? (
         <UpdateComposer
           form={form}
-          batches={batches}
-          batch={batch}
+          choices={choices}
+          choice={choice}
           audience={audience}
-          onSelectBatch={setSelectedId}
+          onChoose={setChoiceId}
         />
       ) : (
         <SentUpdates listingId={listingId} onWrite={() => setView('write')} />
@@ -101,7 +131,6 @@ export const NotifyScreen = ({ route }) => {
     <QueryScreen title="Notify" query={batchesQuery}>
       {({ items }) => (
         <Notifier
-          activeListing={activeListing}
           allBatches={items}
           initialBatch={items.find(({ id }) => id === route.params?.batchId)}
         />

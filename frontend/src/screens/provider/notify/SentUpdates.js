@@ -25,7 +25,7 @@ const SentUpdate = ({ update }) => {
           <Text variant="smallStrong">
             Read by {readCount} of {formatCount(accountCount, 'family', 'families')} on the app
           </Text>
-          <ProgressBar label="Read" percent={(100 * readCount) / accountCount} />
+          <ProgressBar percent={(100 * readCount) / accountCount} />
         </Column>
       )}
       {unlinkedCount > 0 && (

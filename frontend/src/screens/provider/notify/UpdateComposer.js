@@ -6,8 +6,6 @@ import { ScrollBody } from '../../../components/layout';
 import { ActionSheet } from '../../../components/modals/ActionSheet';
 import { Column, Icon, Notice } from '../../../components/ui';
 
-const ALL_STUDENTS = 'All students';
-
 const describeReach = ({ recipientCount, linkedCount }) => {
   if (linkedCount === recipientCount) return 'It reaches everyone in the app.';
   if (linkedCount === 0)
@@ -30,17 +28,16 @@ const AudienceNotice = ({ audience }) =>
     />
   );
 
-/** `batch` is the selected one of `batches`, or undefined for all students. */
-export const UpdateComposer = ({ form, batches, batch, audience, onSelectBatch }) => {
+/** `choice` is the selected one of `choices`, each `{id, title, subtitle, icon}`. */
+export const UpdateComposer = ({ form, choices, choice, audience, onChoose }) => {
   const [isChoosing, setIsChoosing] = useState(false);
-  const choices = [{ name: ALL_STUDENTS }, ...batches.filter(({ archived }) => !archived)];
-  const actions = choices.map(({ id, name, activeCount }) => ({
+  const actions = choices.map(({ id, title, subtitle, icon }) => ({
     id,
-    title: name,
-    subtitle: id ? formatCount(activeCount, 'student') : 'Every running batch',
-    icon: id ? 'people-outline' : 'albums-outline',
-    trailing: id === batch?.id && <Icon name="checkmark" color="primary" />,
-    onPress: () => onSelectBatch(id),
+    title,
+    subtitle,
+    icon,
+    trailing: id === choice.id && <Icon name="checkmark" color="primary" />,
+    onPress: () => onChoose(id),
   }));
 
   return (
@@ -50,7 +47,7 @@ export const UpdateComposer = ({ form, batches, batch, audience, onSelectBatch }
           <PickerButton
             label="Send to"
             icon="chevron-expand-outline"
-            text={batch?.name ?? ALL_STUDENTS}
+            text={choice.title}
             onPress={() => setIsChoosing(true)}
           />
         </Field>
