@@ -24,7 +24,7 @@ export const AttendanceProgress = ({ totals, tone = 'primary', variant = 'bodySt
           {formatPercent(percent)}
         </Text>
       </Row>
-      <ProgressBar percent={percent} tone={tone} label="Attendance" />
+      <ProgressBar percent={percent} tone={tone} />
     </Column>
   );
 };

@@ -14,11 +14,7 @@ export const SeatsBar = ({ batch }) => {
           {describeFreeSeats(batch)}
         </Text>
       </Row>
-      <ProgressBar
-        label="Seats taken"
-        percent={(100 * batch.activeCount) / batch.capacity}
-        tone={tone}
-      />
+      <ProgressBar percent={(100 * batch.activeCount) / batch.capacity} tone={tone} />
     </Column>
   );
 };

@@ -1,7 +1,15 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, getShadow, HEADER_HEIGHT, radius, spacing } from '../../styles/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import {
+  createStyles,
+  getShadow,
+  HEADER_HEIGHT,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+} from '../../styles/theme';
 import { Icon, Row, Text } from '../ui';
 
 const KIND_ICONS = {
@@ -14,13 +22,15 @@ const KIND_ICONS = {
 export const Toast = ({ message, kind }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Offline, it also clears the connection bar, which shows that the saved change is pending.
+  const top = insets.top + HEADER_HEIGHT + (useIsOnline() ? 0 : TOUCH_TARGET + spacing.xs);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
-    <Row role="status" style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
+    <Row role="status" style={[styles.toast, { top }]}>
       <Icon name={KIND_ICONS[kind]} color="background" />
       <Text variant="smallStrong" color="background">
         {message}

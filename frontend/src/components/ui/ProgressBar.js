@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 import { createStyles, radius, useColors } from '../../styles/theme';
 
-/** `label` is for screen readers; show the figure as text beside the bar. */
+/** Without a `label` it is hidden from screen readers, which read the figure in the text beside it. */
 export const ProgressBar = ({ percent, label, tone = 'primary' }) => {
   const styles = useStyles();
   const backgroundColor = useColors()[tone];
   return (
     <View
-      accessible
+      accessible={Boolean(label)}
+      aria-hidden={!label}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -59,7 +59,7 @@ export const WelcomeSteps = ({ setup }) => {
         />
         {doneSteps.length > 0 && (
           <Column gap="xs">
-            <ProgressBar label="Set-up" percent={(100 * doneSteps.length) / steps.length} />
+            <ProgressBar percent={(100 * doneSteps.length) / steps.length} />
             <Text variant="caption" color="muted">
               {doneSteps.length} of {steps.length} steps done
             </Text>

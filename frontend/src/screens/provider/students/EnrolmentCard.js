@@ -38,7 +38,7 @@ const AttendanceLink = ({ enrolment }) => {
         </Text>
         <Icon name="chevron-forward" size={18} />
       </Row>
-      {hasMarks && <ProgressBar label="Attendance" percent={attendancePercent} />}
+      {hasMarks && <ProgressBar percent={attendancePercent} />}
     </Touchable>
   );
 };

@@ -33,11 +33,7 @@ export const FeeSummary = ({ fee }) => {
         <FeeBadges fee={fee} />
       </Column>
       {isPartlySettled ? (
-        <ProgressBar
-          label="Settled"
-          tone="success"
-          percent={100 * (1 - fee.balance / fee.amount)}
-        />
+        <ProgressBar tone="success" percent={100 * (1 - fee.balance / fee.amount)} />
       ) : (
         <Divider />
       )}
