@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getListingLabel } from '../src/listings/labels.js';
+import { getBranchName, getListingLabel } from '../src/listings/labels.js';
 
 const BRANCH = { name: 'Vidya', locality: 'Jayanagar, Bengaluru', category: 'tuition' };
 
@@ -32,4 +32,9 @@ test('branches whose names end with their area are labelled by area', () => {
     { name: 'Vidya Hebbal', locality: 'Hebbal, Bengaluru' },
   ]);
   assert.deepEqual(labels, ['Jayanagar', 'Hebbal']);
+});
+
+test('a branch’s name holds its area once', () => {
+  assert.equal(getBranchName(BRANCH), 'Vidya, Jayanagar');
+  assert.equal(getBranchName({ ...BRANCH, name: 'Vidya – Jayanagar' }), 'Vidya, Jayanagar');
 });

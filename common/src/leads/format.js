@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDate, formatDateWithYear } from '../dates.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations.js';
+import { getBranchName } from '../listings/labels.js';
 import { formatCount } from '../text.js';
 
 const countDaysAgo = (timestamp, now) => differenceInCalendarDays(now, new Date(timestamp));
@@ -39,3 +40,6 @@ export const formatWaitingTime = (createdAt, now) => {
   if (elapsedMs < DAY_MS) return `Waiting ${formatCount(Math.floor(elapsedMs / HOUR_MS), 'hour')}`;
   return `Waiting ${formatCount(Math.floor(elapsedMs / DAY_MS), 'day')}`;
 };
+
+export const getLeadBranchName = ({ listingName, listingLocality }) =>
+  getBranchName({ name: listingName, locality: listingLocality });

@@ -15,6 +15,10 @@ const getBaseName = (listing) => {
   return baseName || name;
 };
 
+/** "Vidya Academy, Baner": the name with the area, which tells branches apart. */
+export const getBranchName = (listing) =>
+  listing.locality ? `${getBaseName(listing)}, ${getAreaName(listing)}` : getListingName(listing);
+
 const filterEqual = (listings, listing, getValue) =>
   listings.filter((other) => getValue(other) === getValue(listing));
 

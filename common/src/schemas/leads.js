@@ -92,6 +92,7 @@ export const leadSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   listingName: z.string(),
+  listingLocality: z.string().nullable(),
   listingPhotoUrl: z.string().nullable(),
   listingPhone: z.string().nullable(),
   listingPublished: z.boolean(),

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { useOwnListings } from '../hooks/listings';
 import { useStoredState } from '../hooks/useStoredState';
 
@@ -13,9 +13,10 @@ export const ListingScopeProvider = ({ children }) => {
     setValue: selectListing,
     isLoaded,
   } = useStoredState('listingScope', null);
+  const [activeId, setActiveId] = useState(null);
   const value = useMemo(
-    () => ({ selectedId, selectListing, isLoaded }),
-    [selectedId, selectListing, isLoaded],
+    () => ({ selectedId, selectListing, isLoaded, activeId, setActiveId }),
+    [selectedId, selectListing, isLoaded, activeId],
   );
   return <ListingScopeContext value={value}>{children}</ListingScopeContext>;
 };
@@ -25,10 +26,11 @@ export const useListingSelection = () => useContext(ListingScopeContext);
 
 /**
  * `listingId` is undefined while "All listings" is selected. `activeListing` is for screens that
- * need exactly one: the selected listing, else the first, and undefined if there is none.
+ * need exactly one, and is undefined if there is none. `activateListing` changes it without leaving
+ * "All listings", so the other branches' leads and classes stay in view.
  */
 export const useListingScope = () => {
-  const { selectedId, selectListing } = useListingSelection();
+  const { selectedId, selectListing, activeId, setActiveId } = useListingSelection();
   const listingsQuery = useOwnListings();
   const listings = listingsQuery.data?.items ?? NO_LISTINGS;
   // A single listing counts as all listings, whose queries are the prefetched ones.
@@ -38,7 +40,8 @@ export const useListingScope = () => {
     listingsQuery,
     listings,
     listingId: selectedListing?.id,
-    activeListing: selectedListing ?? listings[0],
+    activeListing: selectedListing ?? listings.find(({ id }) => id === activeId) ?? listings[0],
     selectListing,
+    activateListing: selectedListing ? selectListing : setActiveId,
   };
 };

@@ -10,6 +10,7 @@ export const selectLeads = (db) =>
     .select('l.*', {
       providerId: 'listing.ownerId',
       listingName: 'listing.name',
+      listingLocality: 'listing.locality',
       learnerName: 'learner.name',
     });
 

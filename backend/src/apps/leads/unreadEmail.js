@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@chalklane/common/durations';
+import { getLeadBranchName } from '@chalklane/common/leads/format';
 import { formatCount } from '@chalklane/common/text';
 import { enqueueJob } from '../../platform/jobs.js';
 import { sendNotificationEmail } from '../notifications/service.js';
@@ -24,7 +25,9 @@ const composeEmail = ({ settings }, lead, messages, isEnquiry) => {
   const senderName = getPartyName(lead, messages[0].senderId).replace(/\s+/g, ' ');
   const omittedCount = messages.length - MAX_QUOTED_MESSAGES;
   const paragraphs = [
-    isEnquiry ? `${senderName} sent an enquiry to ${lead.listingName}:` : `${senderName} wrote:`,
+    isEnquiry
+      ? `${senderName} sent an enquiry to ${getLeadBranchName(lead)}:`
+      : `${senderName} wrote:`,
     ...messages.slice(0, MAX_QUOTED_MESSAGES).map(quoteMessage),
     omittedCount > 0 && `… and ${formatCount(omittedCount, 'more message')}.`,
     `Reply in Chalklane (a reply to this e-mail won’t reach them):\n${settings.publicUrl}/open${getThreadPath(lead)}`,

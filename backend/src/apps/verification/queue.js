@@ -1,4 +1,5 @@
 /** The verifier's side of verification. */
+import { getBranchName } from '@chalklane/common/listings/labels';
 import { takeSnapshot } from '@chalklane/common/verification';
 import { ConflictError, requireFound } from '../../platform/errors.js';
 import * as listings from '../listings/service.js';
@@ -78,7 +79,7 @@ export const approveRequest = async (context, admin, id, { version }) => {
     context,
     listing,
     'Your listing is verified',
-    `${listing.name} now shows the verified badge.`,
+    `${getBranchName(listing)} now shows the verified badge.`,
   );
 };
 
@@ -88,6 +89,6 @@ export const rejectRequest = async (context, admin, id, { version, reason }) => 
     context,
     listing,
     'We couldn’t verify your listing',
-    `${listing.name}: ${reason}`,
+    `${getBranchName(listing)}: ${reason}`,
   );
 };

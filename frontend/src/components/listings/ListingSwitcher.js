@@ -11,7 +11,7 @@ const ALL_LISTINGS = { id: null, name: 'All listings' };
 
 /** Selects the listing that provider screens show. It is hidden for a provider with one listing. */
 export const ListingSwitcher = ({ allowsAll = false }) => {
-  const { listings, listingId, activeListing, selectListing } = useListingScope();
+  const { listings, listingId, activeListing, selectListing, activateListing } = useListingScope();
   const [isOpen, setIsOpen] = useState(false);
   if (listings.length < 2) return null;
 
@@ -23,7 +23,7 @@ export const ListingSwitcher = ({ allowsAll = false }) => {
     subtitle: joinCaption([listing.locality, getCategoryLabel(listing.category)]),
     icon: listing.id ? 'storefront-outline' : 'albums-outline',
     trailing: listing === selected && <Icon name="checkmark" color="primary" />,
-    onPress: () => selectListing(listing.id),
+    onPress: () => (allowsAll ? selectListing : activateListing)(listing.id),
   }));
 
   return (

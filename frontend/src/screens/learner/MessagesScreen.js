@@ -1,3 +1,4 @@
+import { joinCaption } from '@chalklane/common/text';
 import { useState } from 'react';
 import { Screen, Toolbar } from '../../components/layout';
 import { ThreadCard } from '../../components/leads/ThreadCard';
@@ -69,7 +70,10 @@ export const MessagesScreen = ({ navigation }) => {
         renderItem={({ item: lead }) => (
           <ThreadCard
             lead={lead}
-            caption={lead.studentName && `For ${lead.studentName}`}
+            caption={joinCaption([
+              lead.studentName && `For ${lead.studentName}`,
+              lead.listingLocality,
+            ])}
             now={now}
           />
         )}

@@ -15,10 +15,10 @@ import { useListingScope } from '../../../context/ListingScopeContext';
 
 export const PublishedView = ({ listing }) => {
   const navigation = useNavigation();
-  const { selectListing } = useListingScope();
+  const { activateListing } = useListingScope();
 
   const openPromote = async () => {
-    await selectListing(listing.id);
+    await activateListing(listing.id);
     navigation.replace('Promote');
   };
 

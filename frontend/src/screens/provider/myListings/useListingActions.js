@@ -28,7 +28,7 @@ const DELETE_DIALOG = {
 export const useListingActions = ({ id, status }) => {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
-  const { selectListing } = useListingScope();
+  const { activateListing } = useListingScope();
   const { showToast, showError } = useToast();
   const storedEdits = useStoredEdits(id);
   const publishListing = usePublishListing();
@@ -48,7 +48,7 @@ export const useListingActions = ({ id, status }) => {
       title: 'Share and promote',
       icon: 'share-social-outline',
       async runAction() {
-        await selectListing(id);
+        await activateListing(id);
         navigation.navigate('Promote');
       },
     },

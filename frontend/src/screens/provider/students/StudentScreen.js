@@ -4,6 +4,7 @@ import { ShortcutBar } from '../../../components/batches/ShortcutBar';
 import { QueryView, Screen, ScrollBody } from '../../../components/layout';
 import { Avatar, Card, Column, Divider, Row, Section, Text } from '../../../components/ui';
 import { useBatches } from '../../../hooks/batches';
+import { useListingCaption } from '../../../hooks/listingScope';
 import { useStudent } from '../../../hooks/students';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { AppAccessCard } from './AppAccessCard';
@@ -83,8 +84,9 @@ const EnrolmentSection = ({ student, batches }) => {
 export const StudentScreen = ({ navigation, route }) => {
   const query = useStudent(route.params.studentId);
   const batchesQuery = useBatches();
+  const getListingCaption = useListingCaption();
   return (
-    <Screen title="Student">
+    <Screen title="Student" subtitle={getListingCaption(query.data?.listingId)}>
       <ScrollBody query={query}>
         <QueryView query={query}>
           {(student) => (

@@ -1,3 +1,4 @@
+import { getBranchName } from '@chalklane/common/listings/labels';
 import { documentsInputSchema, MAX_DOCUMENTS } from '@chalklane/common/schemas/verification';
 import { DOCUMENT_KINDS } from '@chalklane/common/verification';
 import { useState } from 'react';
@@ -59,7 +60,7 @@ export const DocumentsForm = ({ listing, state, switcher }) => {
   return (
     <Screen
       title="Verification"
-      subtitle={listing.name}
+      subtitle={getBranchName(listing)}
       footer={
         <SubmitButton
           form={form}

@@ -1,3 +1,4 @@
+import { getLeadBranchName } from '@chalklane/common/leads/format';
 import { formatPhone } from '@chalklane/common/phone';
 import { Column, IconLine } from '../../../components/ui';
 import { useAuth } from '../../../context/AuthContext';
@@ -14,7 +15,7 @@ export const EnquiryDetails = ({ lead }) => {
   const styles = useStyles();
   const isLearner = useAuth().user.id === lead.learnerId;
   const lines = [
-    { icon: 'storefront-outline', text: !isLearner && `Enquiry to ${lead.listingName}` },
+    { icon: 'storefront-outline', text: `Enquiry to ${getLeadBranchName(lead)}` },
     { icon: 'person-outline', text: lead.studentName && `For ${lead.studentName}` },
     { icon: 'time-outline', text: lead.preferredTime && `Prefers ${lead.preferredTime}` },
     {
