@@ -11,7 +11,7 @@ import { createLearner, createProvider } from '../factories/users.js';
 import { buildWorkbook } from '../factories/workbooks.js';
 import { waitForCachedKeys } from '../support/deviceCache.js';
 import { expect, test } from '../support/fixtures.js';
-import { getButton, getField, getText } from '../support/screen.js';
+import { getButton, getField, getText, pickDateTime, pressButtons } from '../support/screen.js';
 
 test.afterEach(({ backend }) => {
   backend.context.pushGateway = null;
@@ -143,4 +143,28 @@ test('an update reaches a learner while the push gateway is failing', async ({
   const parentPage = await openApp({ as: parent, path: '/updates' });
   await expect(getText(parentPage, 'Revise chapter 8.')).toBeVisible();
   await expect.poll(async () => (await provider.get('/updates')).items[0].readCount).toBe(1);
+});
+
+test('moving a batch’s start time keeps its length', async ({ backend, openApp }) => {
+  const { provider, batch } = await createProviderWithBatch(backend);
+  const page = await openApp({ as: provider, path: `/batches/${batch.id}` });
+  await pressButtons(page, ['More actions', /^Edit batch/]);
+  await pickDateTime(page, 'Starts', '07:00');
+  await getButton(page, /^Save/).click();
+  await expect(getText(page, '7:00 – 8:30 am')).toBeVisible();
+});
+
+test('a student who is marked as left can rejoin', async ({ backend, openApp }) => {
+  const { provider, batch } = await createProviderWithBatch(backend);
+  const { studentId } = await enrolStudent(provider, batch, { joinedAt: '2026-06-01' });
+  const page = await openApp({ as: provider, path: `/students/${studentId}` });
+  await pressButtons(page, [/^Actions for/, /^Mark as left/]);
+  await pickDateTime(page, 'Last day', '2026-06-10');
+  await getButton(page, 'Mark as left').click();
+  await getText(page, '10 Jun 2026').waitFor();
+  await pressButtons(page, [/^Actions for/, 'Rejoin']);
+  await getButton(page.getByRole('dialog', { name: 'Rejoin' }), /^(Rejoin|Add)/).click();
+  await expect
+    .poll(async () => (await listRoster(provider, batch)).map(({ status }) => status).sort())
+    .toEqual(['active', 'left']);
 });

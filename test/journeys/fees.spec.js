@@ -5,7 +5,7 @@ import { createFee, createFeeParties, createPartiesWithFee, payFee } from '../fa
 import { waitForCachedKeys } from '../support/deviceCache.js';
 import { expect, test } from '../support/fixtures.js';
 import { extractPdfText } from '../support/pdf.js';
-import { getButton, getField, getText, openTab } from '../support/screen.js';
+import { getButton, getField, getText, openTab, pressButtons } from '../support/screen.js';
 
 const getFigure = (page, name) => page.getByRole('group', { name, exact: true });
 
@@ -120,4 +120,22 @@ test('a monthly fee that is set from the Dashboard raises each student’s due',
   await getButton(page, 'Start monthly fee').click();
   await openTab(page, 'Fees');
   await expect(getFigure(page, 'Due: ₹4,300')).toBeVisible();
+});
+
+test('a discount lowers the balance until it is reverted', async ({ backend, openApp }) => {
+  const { provider, fee } = await createPartiesWithFee(backend);
+  const page = await openApp({ as: provider, path: `/fees/${fee.id}` });
+  await pressButtons(page, ['More actions', /^Give a discount/]);
+  await getField(page, 'Amount to take off').fill('500');
+  await getButton(page, 'Give discount').click();
+  await expect(getFigure(page, 'Balance: ₹1,500')).toBeVisible();
+  await pressButtons(page, ['Revert', 'Revert discount']);
+  await expect(getFigure(page, 'Balance: ₹2,000')).toBeVisible();
+});
+
+test('a due is waived from its menu', async ({ backend, openApp }) => {
+  const { provider, fee } = await createPartiesWithFee(backend);
+  const page = await openApp({ as: provider, path: `/fees/${fee.id}` });
+  await pressButtons(page, ['More actions', /^Waive the balance/, 'Waive']);
+  await expect.poll(() => provider.get(`/fees/${fee.id}`)).toMatchObject({ status: 'waived' });
 });

@@ -11,7 +11,7 @@ import {
 import { createLearner, createProvider } from '../factories/users.js';
 import { waitForCachedKeys } from '../support/deviceCache.js';
 import { expect, test } from '../support/fixtures.js';
-import { getButton, getField, getText, openTab } from '../support/screen.js';
+import { getButton, getField, getText, openTab, pressButtons } from '../support/screen.js';
 
 /** Opens the app and resolves once its socket is ready, so that what follows must arrive live. */
 const openLiveApp = async (openApp, { as, path }) => {
@@ -216,4 +216,11 @@ test('a deleted learner’s conversation is removed from the provider’s phone'
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain(ENQUIRY_TEXT);
+});
+
+test('a lead that is marked lost reopens as contacted', async ({ backend, openApp }) => {
+  const { provider, lead } = await createThread(backend);
+  const page = await openApp({ as: provider, path: `/leads/${lead.id}` });
+  await pressButtons(page, ['More actions', /^Mark lost/, 'Reopen']);
+  await expect.poll(() => provider.get(`/leads/${lead.id}`)).toMatchObject({ status: 'contacted' });
 });

@@ -1,5 +1,5 @@
 import { createDraftListing, createPublishedListing } from '../factories/listings.js';
-import { createImage } from '../factories/uploads.js';
+import { createImage, createUpload } from '../factories/uploads.js';
 import { createProvider } from '../factories/users.js';
 import { expect, test } from '../support/fixtures.js';
 import {
@@ -9,7 +9,7 @@ import {
   publishNewListing,
   selectChips,
 } from '../support/listingEditor.js';
-import { getButton, getField, getText } from '../support/screen.js';
+import { getButton, getField, getText, pressButtons } from '../support/screen.js';
 import { signUp } from '../support/signIn.js';
 
 const NEW_PROVIDER = { role: 'provider', name: 'Ravi Kumar' };
@@ -165,6 +165,26 @@ test('a photo whose upload failed is retried and made the cover', async ({ backe
   await expect(getText(page, 'Your changes are live')).toBeVisible();
   const { url } = await (await retryResponse).json();
   expect((await getLiveListing()).photos).toEqual([url, expect.any(String)]);
+});
+
+test('photos are reordered and removed', async ({ backend, openApp }) => {
+  const provider = await createProvider(backend);
+  const photos = [
+    await createUpload(provider),
+    await createUpload(provider),
+    await createUpload(provider),
+  ];
+  const { id } = await createPublishedListing(backend, provider, {
+    photos: photos.map((photo) => photo.id),
+  });
+  const page = await openApp({ as: provider, path: `/listing-editor/${id}` });
+  await openSection(page, 'Photos');
+  await pressButtons(page, ['Photo 3', 'Move earlier', 'Photo 1, cover', 'Remove', 'Done', 'Save']);
+  await getText(page, 'Your changes are live').waitFor();
+  expect((await backend.guest.get(`/listings/${id}`)).photos).toEqual([
+    photos[2].url,
+    photos[1].url,
+  ]);
 });
 
 test('a duplicate needs only an address to become a second branch', async ({

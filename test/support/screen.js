@@ -22,3 +22,8 @@ export const pickDateTime = async (page, label, value) => {
   await page.getByRole('dialog', { name: label }).locator('input').fill(value);
   await getButton(page, 'Done').click();
 };
+
+/** Presses the buttons with `names`, one after another. */
+export const pressButtons = async (page, names) => {
+  for (const name of names) await getButton(page, name).click();
+};

@@ -1,6 +1,6 @@
 import { saveMark } from '../factories/attendance.js';
 import { createLearner, createUserClient } from '../factories/users.js';
-import { getButton, openTab } from '../support/screen.js';
+import { getButton, openTab, pressButtons } from '../support/screen.js';
 import { defineTour } from './defineTour.js';
 
 const getChild = (demo) =>
@@ -18,12 +18,6 @@ const getRegisterPath = async (demo, backend) =>
   `/attendance/${getChild(demo).batchId}?date=${await getLastClassDate(demo, backend)}`;
 
 const getEnrolmentPath = (demo) => `/enrolments/${getChild(demo).id}`;
-
-const pressButtons =
-  (...names) =>
-  async (page) => {
-    for (const name of names) await getButton(page, name).click();
-  };
 
 const register = { account: 'tutor', path: getRegisterPath };
 const overview = { account: 'tutor', path: '/attendance-overview' };
@@ -50,13 +44,13 @@ defineTour([
   {
     name: 'register-note',
     ...register,
-    navigate: pressButtons(/^Aarav Rao/),
+    navigate: (page) => getButton(page, /^Aarav Rao/).click(),
     expectedText: 'Only you see this',
   },
   {
     name: 'register-calendar',
     ...register,
-    navigate: pressButtons('Choose a day'),
+    navigate: (page) => getButton(page, 'Choose a day').click(),
     expectedText: /^Taken \d/,
   },
   {
@@ -68,7 +62,7 @@ defineTour([
       const date = await getLastClassDate(demo, backend);
       await saveMark(tutor, getChild(demo), date, 'absent');
       await saveMark(tutor, getChild(demo), date, 'late', { note: 'Came at 5 pm' });
-      await pressButtons('More actions', /^History/)(page);
+      await pressButtons(page, ['More actions', /^History/]);
     },
     expectedText: /now late/,
   },

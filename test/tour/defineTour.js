@@ -61,7 +61,6 @@ const test = baseTest.extend({
 
 /** Stops the app, and leaves in its storage only the session of `client`, if one is given. */
 const resetDevice = async (page, client) => {
-  await page.context().setOffline(false);
   await page.goto(STATIC_FILE_PATH);
   await page.evaluate(
     (entries) => {
