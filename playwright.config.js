@@ -7,6 +7,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: Math.min(availableParallelism(), 4),
+  fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
   use: {

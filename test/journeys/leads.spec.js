@@ -15,7 +15,7 @@ import { getButton, getField, getText, openTab, pressButtons } from '../support/
 
 /** Opens the app and resolves once its socket is ready, so that what follows must arrive live. */
 const openLiveApp = async (openApp, { as, path }) => {
-  const page = await openApp({ as, path: 'about:blank' });
+  const page = await openApp({ as, path: null });
   const firstFrame = new Promise((resolve) => {
     page.on('websocket', (socket) => socket.once('framereceived', resolve));
   });

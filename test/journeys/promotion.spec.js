@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { createPublishedListing } from '../factories/listings.js';
 import { createProvider } from '../factories/users.js';
+import { listAxeViolations } from '../support/axe.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton, getText } from '../support/screen.js';
 
@@ -46,7 +46,7 @@ test('the public page is accessible at phone and desktop widths', async ({ backe
   ]) {
     await page.setViewportSize({ width, height: 800 });
     await page.emulateMedia({ colorScheme });
-    expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
+    expect(await listAxeViolations(page)).toEqual([]);
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
   }
 });

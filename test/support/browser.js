@@ -8,8 +8,10 @@ const EXECUTABLE_NAMES = [
   'google-chrome',
 ];
 
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
 const PHONE_CONTEXT = {
-  viewport: { width: 390, height: 844 },
+  viewport: PHONE_VIEWPORT,
   locale: 'en-IN',
   timezoneId: 'Asia/Kolkata',
 };

@@ -1,21 +1,13 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { listAxeViolations } from '../support/axe.js';
+import { PHONE_VIEWPORT } from '../support/browser.js';
 import { applyFontScale, listClippedTexts, listOverflowingElements } from './pageScripts.js';
 
 const SCREENSHOT_DIRECTORY = '.data/screenshots';
-const STANDARD_VIEWPORT = { width: 390, height: 844 };
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 /** Android's largest setting, and the most that the app's `Text` allows. */
 const LARGE_FONT_SCALE = 2;
-const AXE_OPTIONS = {
-  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
-  resultTypes: ['violations'],
-};
-
-const describeViolations = ({ violations }) =>
-  violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
-  );
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 const waitForIdleScreen = async (page) => {
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
@@ -27,9 +19,6 @@ const setDisplay = async (page, { viewport, colorScheme }) => {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
 };
-
-export const resetDisplay = (page) =>
-  setDisplay(page, { viewport: STANDARD_VIEWPORT, colorScheme: 'light' });
 
 const checkLayout = async (page, displayName) => {
   await waitForIdleScreen(page);
@@ -45,21 +34,16 @@ const checkLayout = async (page, displayName) => {
 /** Fails on overflow, clipped text or an axe violation. The page must have its initial display. */
 export const checkScreen = async (page) => {
   await checkLayout(page, '390 points');
-  const axeBuilder = new AxeBuilder({ page }).options(AXE_OPTIONS).setLegacyMode();
-  expect(describeViolations(await axeBuilder.analyze())).toEqual([]);
+  expect(await listAxeViolations(page, WCAG_TAGS)).toEqual([]);
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await waitForIdleScreen(page);
-  const darkResults = await page.evaluate((options) => window.axe.run(options), {
-    ...AXE_OPTIONS,
-    runOnly: ['color-contrast'],
-  });
-  expect(describeViolations(darkResults)).toEqual([]);
+  expect(await listAxeViolations(page, ['color-contrast'])).toEqual([]);
 
   await page.setViewportSize(NARROW_VIEWPORT);
   await checkLayout(page, '320 points');
 
-  await page.setViewportSize(STANDARD_VIEWPORT);
+  await page.setViewportSize(PHONE_VIEWPORT);
   await page.evaluate(applyFontScale, LARGE_FONT_SCALE);
   await checkLayout(page, 'large text');
 };
@@ -69,13 +53,13 @@ export const saveScreenshots = async (page, name) => {
     await waitForIdleScreen(page);
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${directoryName}/${name}.png` });
   };
-  for (const viewport of [STANDARD_VIEWPORT, NARROW_VIEWPORT]) {
+  for (const viewport of [PHONE_VIEWPORT, NARROW_VIEWPORT]) {
     for (const colorScheme of ['light', 'dark']) {
       await setDisplay(page, { viewport, colorScheme });
       await saveScreenshot(`${colorScheme}-${viewport.width}`);
     }
   }
-  await resetDisplay(page);
+  await setDisplay(page, { viewport: PHONE_VIEWPORT, colorScheme: 'light' });
   await page.evaluate(applyFontScale, LARGE_FONT_SCALE);
   await saveScreenshot('large-text');
 };
