@@ -28,11 +28,12 @@ const LEAD = {
   note: '',
   utcOffsetMinutes: 330,
   canSend: true,
+  lastMessage: buildMessage(0, 'Do you have a seat?'),
 };
 
 /** Opens a thread whose server holds `messages`; a test may add to them. */
 const openThread = async ({ handlers, services } = {}) => {
-  const messages = [buildMessage(0, 'Do you have a seat?')];
+  const messages = [LEAD.lastMessage];
   const app = await renderApp({
     user: PROVIDER,
     path: THREAD_PATH,

@@ -204,6 +204,22 @@ test('a lead past the first page is found offline, with its whole conversation',
   await expect(getButton(page, /^Priya Nair: Do you have a seat/)).toBeVisible();
 });
 
+test('offline, a thread also shows the message that arrived after it was fetched ahead', async ({
+  backend,
+  openApp,
+}) => {
+  const { provider, learner, lead } = await createThread(backend);
+  const page = await openLiveApp(openApp, { as: provider, path: '/leads' });
+  await waitForCachedKeys(page, [`"thread","${lead.id}"`]);
+  await sendMessage(learner, lead, 'Any news?');
+  await getText(page, 'Any news?').waitFor();
+  await page.context().setOffline(true);
+
+  await getButton(page, /Any news/).click();
+  await expect(getButton(page, /^Priya Nair: Do you have a seat/)).toBeVisible();
+  await expect(getButton(page, /^Priya Nair: Any news/)).toBeVisible();
+});
+
 test('a deleted learner’s conversation is removed from the provider’s phone', async ({
   backend,
   openApp,
