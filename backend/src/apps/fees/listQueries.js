@@ -76,7 +76,8 @@ export const listFees = async (
        order by due_date ${direction}, sort_name, candidate.id limit :limit)
      select ${columns} from page f ${FEE_JOINS}
      where l.id = any(:listingIds)
-     order by f.due_date ${direction}, f.sort_name, f.id`,
+     -- With a limit, the columns are computed after the sort, so rows are sent as they are built.
+     order by f.due_date ${direction}, f.sort_name, f.id limit :limit`,
     {
       ...toScopeBindings(filters),
       ...(await getSearchBindings(db, listingIds, filters.q)),

@@ -8,7 +8,7 @@ import * as listQueries from './listQueries.js';
 import { toFees } from './records.js';
 import { getFeeTotals } from './totals.js';
 
-const EXPORT_PAGE_SIZE = 400;
+const EXPORT_PAGE_SIZE = 750;
 
 const feeKeySchema = z.tuple([dateSchema, textKeySchema, idSchema]);
 const learnerFeeKeySchema = z.tuple([dateSchema, idSchema]);
