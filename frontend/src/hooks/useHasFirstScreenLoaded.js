@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useDebouncedValue } from './useDebouncedValue';
 
 /** Becomes true once a query of the first screen has loaded and no other is in flight. */
 export const useHasFirstScreenLoaded = () => {
@@ -14,5 +15,6 @@ export const useHasFirstScreenLoaded = () => {
       if (hasReply && queryClient.isFetching() === 0) setHasLoaded(true);
     });
   }, [queryClient, hasLoaded]);
-  return hasLoaded;
+  // The delay lets the screen draw before background requests compete with it.
+  return useDebouncedValue(hasLoaded);
 };

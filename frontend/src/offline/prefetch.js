@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useAuth } from '../context/AuthContext';
 import { prefetchBatchData } from '../hooks/batches';
 import { prefetchNotificationData } from '../hooks/notifications';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useHasFirstScreenLoaded } from '../hooks/useHasFirstScreenLoaded';
 import { attendanceKeys, prefetchAttendanceData } from './attendanceCache';
 import { prefetchFeeData } from './feeCache';
@@ -39,8 +38,7 @@ const ProviderPrefetcher = () => {
   useQuery({
     queryKey: [...attendanceKeys.all, 'prefetch'],
     queryFn: runPrefetchers,
-    // The delay lets the first screen draw before the replies compete with it.
-    enabled: useDebouncedValue(useHasFirstScreenLoaded()),
+    enabled: useHasFirstScreenLoaded(),
     // Without data, an invalidation during the first run would not start another.
     initialData: null,
     initialDataUpdatedAt: 0,
