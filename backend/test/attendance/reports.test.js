@@ -176,6 +176,16 @@ test('a PDF of more than a year is refused', async () => {
   assert.equal(body.error.message, 'Choose a year or less');
 });
 
+test('a month’s corrections are sent to the provider and not to the parent', async () => {
+  const { provider, batch, parent, child } = await createClassWithParent(backend);
+  await saveLetters(provider, child, 'A');
+  await saveLetters(provider, child, 'L');
+  const providerMonth = await provider.get(`/batches/${batch.id}/attendance?month=2026-06`);
+  const parentMonth = await parent.get(`/enrolments/${child.id}/attendance?month=2026-06`);
+  assert.equal(providerMonth.markChanges[0].previousMark, 'absent');
+  assert.equal(parentMonth.markChanges, undefined);
+});
+
 test('My classes lists the parent’s own child alone, with percentage and next class', async () => {
   const { provider, parent, child } = await createClassWithParent(backend);
   await saveLetters(provider, child, 'PPLA');

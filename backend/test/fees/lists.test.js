@@ -142,6 +142,19 @@ test('a ledger that is streamed in several parts holds every matching record', a
   assert.equal(rows.filter(({ Student }) => Student === 'Aarav Sharma').length, 2250);
 });
 
+test('the count before a deletion stops at 10,000 records', async () => {
+  const { provider, fee } = await createPartiesWithFee(backend);
+  const columns =
+    'enrolment_id, listing_id, batch_id, student_id, sort_name, amount, currency, due_date, status';
+  await backend.db.raw(
+    `insert into fee_records (${columns})
+     select ${columns} from fee_records, generate_series(1, 10000) where id = ?`,
+    [fee.id],
+  );
+  const { removals } = await provider.get('/me/deletion');
+  assert.ok(removals.includes('At least 10,000 fee records'), removals.join());
+});
+
 test('the data export gives each party their own records', async () => {
   const { provider, learner, batch } = await createPartiesWithFee(backend);
   await createFee(provider, await enrolStudent(provider, batch));

@@ -6,12 +6,15 @@ import { listOwnedListings } from '../listings/service.js';
 import { LEDGER_COLUMNS } from './listQueries.js';
 import { iterateFeeRows } from './lists.js';
 
-const listPayments = ({ payments }) => payments?.sort(([first], [second]) => first - second) ?? [];
+const listPayments = ({ payments }) =>
+  (payments ?? [])
+    .map(([receiptNumber, amount, method, paidAt]) => ({ receiptNumber, amount, method, paidAt }))
+    .sort((first, second) => first.receiptNumber - second.receiptNumber);
 
 const describePayments = (fee) =>
   listPayments(fee)
     .map(
-      ([receiptNumber, amount, method, paidAt]) =>
+      ({ receiptNumber, amount, method, paidAt }) =>
         `No. ${formatReceiptNumber(receiptNumber)}: ${formatPlainAmount(amount, fee.currency)}, ` +
         `${METHOD_LABELS[method]}, ${paidAt}`,
     )
@@ -32,7 +35,7 @@ const CELLS_BY_HEADER = {
   Discount: createAmountCell('discountedAmount'),
   Waived: createAmountCell('waivedAmount'),
   Balance: createAmountCell('balance'),
-  'Last paid on': (fee) => listPayments(fee).at(-1)?.at(-1),
+  'Last paid on': (fee) => listPayments(fee).at(-1)?.paidAt,
   Receipts: describePayments,
 };
 

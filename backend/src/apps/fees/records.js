@@ -17,10 +17,10 @@ const createDuplicateIdError = () =>
 /** Converts rows of FEE_COLUMNS into the API's FeeRecords. */
 export const toFees = (context, rows) =>
   rows.map((row) => ({
+    ...row,
+    ...getLastPaymentFields(row),
     hasApp: row.learnerId !== null,
     utcOffsetMinutes: getUtcOffsetMinutes(context, row.timeZone),
-    ...getLastPaymentFields(row),
-    ...row,
   }));
 
 /** True if the listing has a fee record or a monthly fee, either of which fixes its currency. */
