@@ -72,6 +72,21 @@ test('acceptance check 9: marks saved in airplane mode are stored after reconnec
   await expect(getToggle(page, 'Diya: Absent')).toBeChecked();
 });
 
+test('offline, the toast of a save leaves the pending sync chip in view', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openDashboard(
+    openApp,
+    await createClass(backend, { studentNames: STUDENT_NAMES }),
+  );
+  await page.context().setOffline(true);
+  await takeRegister(page);
+  const toastBox = await page.getByRole('status').boundingBox();
+  const chipBox = await getSyncChip(page).boundingBox();
+  expect(toastBox.y).toBeGreaterThanOrEqual(chipBox.y + chipBox.height);
+});
+
 test('acceptance check 9: queued marks survive a restart while the API is unreachable', async ({
   backend,
   openApp,

@@ -122,6 +122,18 @@ test('a monthly fee that is set from the Dashboard raises each student’s due',
   await expect(getFigure(page, 'Due: ₹4,300')).toBeVisible();
 });
 
+test('a monthly fee that starts with the next month raises no due now', async ({
+  backend,
+  openApp,
+}) => {
+  const { provider, batch } = await createFeeParties(backend);
+  const page = await openApp({ as: provider, path: `/monthly-fees/${batch.id}` });
+  await page.getByRole('radiogroup', { name: 'First month' }).getByRole('radio').last().click();
+  await getButton(page, 'Start monthly fee').click();
+  await expect.poll(async () => (await provider.get('/monthly-fees')).items).toHaveLength(1);
+  expect((await provider.get('/fees')).items).toEqual([]);
+});
+
 test('a discount lowers the balance until it is reverted', async ({ backend, openApp }) => {
   const { provider, fee } = await createPartiesWithFee(backend);
   const page = await openApp({ as: provider, path: `/fees/${fee.id}` });
