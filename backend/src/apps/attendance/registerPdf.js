@@ -23,7 +23,7 @@ import {
 } from '@chalklane/common/dates';
 import { joinCaption } from '@chalklane/common/text';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { buildPdf, drawText } from '../../platform/documents/pdf.js';
+import { buildPdf, drawCells, drawText } from '../../platform/documents/pdf.js';
 
 const COLORS = PALETTES.light;
 const LEFT = 32;
@@ -98,19 +98,16 @@ const drawRow = (pdf, { y: top, label, cells, columns, isBold = false }) => {
     isBold,
     color: COLORS.text,
   });
-  cells.forEach(({ text = '', tone = 'text' }, index) => {
-    if (text === '') return;
-    drawText(pdf, text, {
-      x: columns[index].x,
-      y,
-      width: columns[index].width,
-      size,
-      align: 'center',
+  const filledCells = cells
+    .map(({ text = '', tone = 'text' }, index) => ({
+      text: String(text),
+      centerX: columns[index].x + columns[index].width / 2,
       color: COLORS[tone],
       // Absences have to stand out on a black-and-white printout too.
       isBold: isBold || tone === 'danger',
-    });
-  });
+    }))
+    .filter(({ text }) => text !== '');
+  drawCells(pdf, filledCells, { y, size });
 };
 
 const drawGrid = (pdf, { columns, shadedColumns, rowCount }) => {

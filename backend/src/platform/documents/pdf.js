@@ -1,76 +1,14 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { LRUCache } from 'lru-cache';
-
-const require = createRequire(import.meta.url);
-
-// pdfkit has no font fallback, so text is drawn in runs, each in the font of its script.
-const NOTO_SCRIPTS = [
-  'Devanagari',
-  'Bengali',
-  'Gujarati',
-  'Gurmukhi',
-  'Kannada',
-  'Malayalam',
-  'Oriya',
-  'Tamil',
-  'Telugu',
-];
-const SCRIPT_CLASSES = NOTO_SCRIPTS.map((script) => `\\p{Script=${script}}`);
-const SCRIPT_PATTERNS = SCRIPT_CLASSES.map((scriptClass) => new RegExp(`^${scriptClass}`, 'u'));
-const RUN_PATTERN = new RegExp(
-  [
-    ...SCRIPT_CLASSES.map((scriptClass) => `(?:${scriptClass}\\p{Join_Control}?)+`),
-    `[^${SCRIPT_CLASSES.join('')}]+`,
-  ].join('|'),
-  'gu',
-);
+import { getDefaultFont, splitFontRuns } from './fonts.js';
 
 const graphemeSegmenter = new Intl.Segmenter();
 
-const getFontPath = (script, isBold) => {
-  const weight = isBold ? '600SemiBold' : '400Regular';
-  const packageName = script ? `noto-sans-${script.toLowerCase()}` : 'inter';
-  const family = script ? `NotoSans${script}` : 'Inter';
-  return require.resolve(`@expo-google-fonts/${packageName}/${weight}/${family}_${weight}.ttf`);
-};
-
-// Inter's contextual forms take four fifths of its shaping time, and turn a typed "->" into an arrow.
-const LATIN_FEATURES = { calt: false, frac: false, numr: false, dnom: false };
-const MAX_CACHED_WORDS = 2000;
-
-/** Opens a font whose shaped words are kept across documents; pdfkit keeps them within one. */
-const openFont = (script, isBold) => {
-  const font = require('fontkit').openSync(getFontPath(script, isBold));
-  const glyphRuns = new LRUCache({
-    max: MAX_CACHED_WORDS,
-    memoMethod: (word) => font.layout(word, script ? {} : { ...LATIN_FEATURES }),
-  });
-  const layOutWord = (word) => {
-    const glyphRun = glyphRuns.memo(word);
-    // pdfkit scales the positions in place.
-    const positions = glyphRun.positions.map((position) => ({ ...position }));
-    return Object.create(glyphRun, { positions: { value: positions } });
-  };
-  return Object.create(font, { layout: { value: layOutWord } });
-};
-
-const fontsByStyle = new Map();
-
-/** Parsing a font costs several times as much as drawing a page, so documents share parsed fonts. */
-const loadFont = (script, isBold) => {
-  const key = `${script}:${isBold}`;
-  if (!fontsByStyle.has(key)) fontsByStyle.set(key, openFont(script, isBold));
-  return fontsByStyle.get(key);
-};
-
-/** Returns the `width` of `text` on one line, and its `runs`, each `{text, font, width}`. */
+/** Returns the `width` of `text` on one line, and its font `runs`, each with its `width`. */
 const measureLine = (pdf, text, { size, isBold }) => {
-  const runs = (text.match(RUN_PATTERN) ?? []).map((runText) => {
-    const script = NOTO_SCRIPTS.find((_, index) => SCRIPT_PATTERNS[index].test(runText));
-    const font = loadFont(script, isBold);
-    return { text: runText, font, width: pdf.font(font, size).widthOfString(runText) };
-  });
+  const runs = splitFontRuns(text, isBold).map((run) => ({
+    ...run,
+    width: pdf.font(run.font, size).widthOfString(run.text),
+  }));
   return { runs, width: runs.reduce((total, run) => total + run.width, 0) };
 };
 
@@ -101,6 +39,7 @@ const wrapLines = (pdf, text, style, maxLines) => {
 
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 const LINE_HEIGHT = 1.35;
+const RUN_OPTIONS = { lineBreak: false, baseline: 'alphabetic' };
 
 /**
  * Draws `text` in a box whose top-left corner is `x`, `y`. It wraps at `width` and ends with an
@@ -125,13 +64,24 @@ export const drawText = (pdf, text, options) => {
     let runX = x + (width - line.width) * ALIGNMENT_FACTORS[align];
     const baselineY = y + size + lineIndex * size * LINE_HEIGHT;
     for (const run of line.runs) {
-      pdf
-        .font(run.font)
-        .text(run.text, runX, baselineY, { lineBreak: false, baseline: 'alphabetic' });
+      pdf.font(run.font).text(run.text, runX, baselineY, RUN_OPTIONS);
       runX += run.width;
     }
   });
   return y + lines.length * size * LINE_HEIGHT;
+};
+
+/**
+ * Draws a table row of `cells`, each `{text, centerX, color, isBold}`. It is quicker than `drawText`,
+ * and is only for short Latin text, which needs no wrapping and no other font.
+ */
+export const drawCells = (pdf, cells, { y, size }) => {
+  cells.forEach(({ text, centerX, color, isBold }, index) => {
+    const previousCell = cells[index - 1];
+    if (color !== previousCell?.color) pdf.fillColor(color);
+    if (isBold !== previousCell?.isBold) pdf.font(getDefaultFont(isBold), size);
+    pdf.text(text, centerX - pdf.widthOfString(text) / 2, y + size, RUN_OPTIONS);
+  });
 };
 
 /** Creates an A4 document with pdfkit's `options`, calls `drawPages` on it and returns its bytes. */
