@@ -213,6 +213,13 @@ test('a cluster within one building carries its listings, since no zoom splits i
   assert.deepEqual(clusters[0].listings.map(({ name }) => name).sort(), ['Meera', 'Ravi']);
 });
 
+test('in a search by fee period, a pin shows the plan that matched', async () => {
+  const area = await createArea(backend);
+  await area.publishListing({ feePlans: createFeePlans({ session: [30000], month: [250000] }) });
+  const { pins } = await area.search({ feePeriod: 'month' }, '/listings/map');
+  assert.deepEqual([pins[0].feeFrom, pins[0].feePeriod], [250000, 'month']);
+});
+
 test('a viewport across the antimeridian holds the listings inside it alone', async () => {
   const area = await createArea(backend);
   for (const lng of [179.95, 179.99, -179.99, -179.95]) await area.publishListing({ lat: 0, lng });

@@ -20,23 +20,27 @@ export const listTiles = (context, criteria, { area, scanBox, tileHeight, tileWi
   const isOneSite = `greatest(max(lat) - min(lat), max(lng) - min(lng)) <= ${MAX_SITE_DEGREES}`;
   const collectAtOneSite = (column) =>
     `case when ${isOneSite} then (array_agg(${column}))[:${MAX_IDS_PER_SITE}] else '{}' end`;
+  const planAmounts = criteria.fee.period
+    ? collectAtOneSite('plan_amount::float8')
+    : "'{}'::float8[]";
+  const isInArea = `lat between ${bind(area.south, 'float8')} and ${bind(area.north, 'float8')}
+    and lng <= ${bind(area.east, 'float8')}`;
   const tile = `floor(lat / ${bind(tileHeight, 'float8')}) * ${TILE_ROW_STRIDE}
     + floor(lng / ${bind(tileWidth, 'float8')})`;
-  // Behind `offset 0` the planner expects few tiles, and hashes the rows instead of sorting them.
+  // With `isInArea` as a `where` clause, the planner expects few rows and sorts them instead of hashing.
   return context.preparedReader.queryRows(
     `select count(*), avg(lat) as lat, avg(lng) as lng,
        min(lat) as south, max(lat) as north, min(lng) as west, max(lng) as east,
        ${collectAtOneSite('listing_id')} as "listingIds",
-       ${collectAtOneSite('plan_amount::float8')} as "planAmounts"
+       ${planAmounts} as "planAmounts"
      from (
-       select listing_id, plan_amount, lat, lng, ${tile} as tile
+       select listing_id, plan_amount, lat, lng, case when ${isInArea} then ${tile} end as tile
        from (${selectFromCells(circleScans, columns, bindCellRuns(bind, scanBox))}) as match,
          lateral (select signed_lng + case when signed_lng < ${west} then 360 else 0 end) as point (lng)
-       where lat between ${bind(area.south, 'float8')} and ${bind(area.north, 'float8')}
-         and lng <= ${bind(area.east, 'float8')}
        offset 0
      ) as tiled_match
-     group by tile`,
+     where tile is not null
+     group by tile order by tile`,
     values,
   );
 };
