@@ -21,24 +21,27 @@ const toSnakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLo
 
 const toCamelCase = (name) => name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
 
-const camelizeRows = (rows) => {
-  if (typeof rows[0] !== 'object' || rows[0] === null) return rows;
-  const namePairs = Object.keys(rows[0]).map((column) => [column, toCamelCase(column)]);
+/** Converts `rows`, each an array of the values of `columns`, to records with camelCase keys. */
+const toRecords = (columns, rows) => {
+  const properties = columns.map(toCamelCase);
   // V8 turns an object that gains this many computed keys into a hash table, which is slow to copy.
-  const emptyRecord = Object.fromEntries(namePairs.map(([, property]) => [property, null]));
-  return rows.map((row) => {
+  const emptyRecord = Object.fromEntries(properties.map((property) => [property, null]));
+  return rows.map((values) => {
     const record = { ...emptyRecord };
-    for (const [column, property] of namePairs) record[property] = row[column];
+    for (const [index, property] of properties.entries()) record[property] = values[index];
     return record;
   });
 };
 
+const camelizeRows = (rows) =>
+  typeof rows[0] === 'object' && rows[0] !== null
+    ? toRecords(Object.keys(rows[0]), rows.map(Object.values))
+    : rows;
+
 /** `result` is a row array, a single row, a row count, or pg's result object for raw SQL. */
 const camelizeResult = (result) => {
-  if (Array.isArray(result)) return camelizeRows(result);
-  if (result instanceof pg.Result)
-    return { rowCount: result.rowCount, rows: camelizeRows(result.rows) };
-  return camelizeRows([result])[0];
+  if (result instanceof pg.Result) return result;
+  return Array.isArray(result) ? camelizeRows(result) : camelizeRows([result])[0];
 };
 
 export const getConnectionOptions = ({ databaseUrl }) => ({
@@ -70,7 +73,11 @@ export const createDatabase = ({ databaseUrl, databasePoolSize }, logger) =>
   });
 
 /** Runs raw SQL with `:name` bindings and returns its rows. */
-export const queryRows = async (db, sql, bindings = {}) => (await db.raw(sql, bindings)).rows;
+export const queryRows = async (db, sql, bindings = {}) => {
+  const { fields, rows } = await db.raw(sql, bindings).options({ rowMode: 'array' });
+  const columns = fields.map(({ name }) => name);
+  return toRecords(columns, rows);
+};
 
 /** Runs raw SQL with `:name` bindings and returns its first row, or undefined. */
 export const queryRow = async (db, sql, bindings) => (await queryRows(db, sql, bindings))[0];
