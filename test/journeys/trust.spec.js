@@ -139,6 +139,19 @@ for (const [role, expectedRemoval] of [
   });
 }
 
+test('a sixth data download in an hour is refused with the reason', async ({
+  backend,
+  openApp,
+}) => {
+  const learner = await createLearner(backend);
+  for (let count = 0; count < 5; count += 1) await learner.get('/me/export');
+  const page = await openApp({ as: learner, path: '/your-data' });
+  await getButton(page, 'Download my data').click();
+  await expect(
+    getText(page, 'You have tried this too often. Please try again later.'),
+  ).toBeVisible();
+});
+
 test('an account is deleted on the web page, behind an e-mail code', async ({
   backend,
   openApp,

@@ -1,9 +1,9 @@
-import { create as createAxios } from 'axios';
+import { AxiosError, create as createAxios } from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { ApiError } from './ApiError';
+import { ApiError, DOWNLOAD_ERROR_CODE } from './ApiError';
 
 const TIMEOUT_MS = 12_000;
-const TRANSFER_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** The one HTTP client. Calls resolve to the reply's body and reject with an ApiError. */
 export const client = createAxios({
@@ -13,6 +13,7 @@ export const client = createAxios({
 
 const errorListeners = new Set();
 let authorizationHeader = null;
+let sessionAbortController = new AbortController();
 let unconfirmedWrite = null;
 
 export const configureClient = ({ apiUrl, httpAdapter }) => {
@@ -22,6 +23,8 @@ export const configureClient = ({ apiUrl, httpAdapter }) => {
 
 export const setSessionToken = (token) => {
   authorizationHeader = token && `Bearer ${token}`;
+  sessionAbortController.abort();
+  sessionAbortController = new AbortController();
 };
 
 /** Calls `listener(apiError)` for each failed call of the current session. Returns its remover. */
@@ -74,15 +77,27 @@ export const postFile = (url, filePart, { params, onProgress } = {}) => {
   formData.append('file', filePart);
   return client.postForm(url, formData, {
     params,
-    timeout: TRANSFER_TIMEOUT_MS,
+    timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   });
 };
 
-export const downloadBytes = async (url, params) =>
-  new Uint8Array(
-    await client.get(url, { params, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
-  );
+/**
+ * Saves the reply of `url` through the `files` service, and resolves to the file's URI. axios's own
+ * adapter would hold it in memory, and an institute's export is larger than a phone allows.
+ */
+export const downloadFile = (files, { url, params, fileName }) => {
+  const saveReply = async (config) => {
+    const { headers, signal } = config;
+    const { status, uri } = await files
+      .downloadFile({ url: client.getUri(config), headers: headers.toJSON(), fileName, signal })
+      .catch((error) => Promise.reject(AxiosError.from(error, DOWNLOAD_ERROR_CODE, config)));
+    const response = { config, status, data: uri };
+    if (uri) return response;
+    throw new AxiosError(`GET ${url} returned ${status}`, undefined, config, undefined, response);
+  };
+  return client.get(url, { params, adapter: saveReply, signal: sessionAbortController.signal });
+};
 
 /** Returns an image source for the API path `url`, which needs sign-in. */
 export const getAuthorizedSource = (url) => ({

@@ -11,7 +11,7 @@ const AuthContext = createContext(null);
 
 /** Holds the signed-in user, and renders `children` once the stored session has been read. */
 export const AuthProvider = ({ children }) => {
-  const { tokenStore, crashReporter } = useServices();
+  const { tokenStore, files, crashReporter } = useServices();
   const queryCache = useQueryCache();
   const { showToast } = useToast();
   const isOnline = useIsOnline();
@@ -37,8 +37,8 @@ export const AuthProvider = ({ children }) => {
   const endSession = useCallback(async () => {
     setSessionToken(null);
     setUser(null);
-    await Promise.all([clearStoredSession(tokenStore), queryCache.clear()]);
-  }, [tokenStore, queryCache]);
+    await Promise.all([clearStoredSession(tokenStore), queryCache.clear(), files.deleteFiles()]);
+  }, [tokenStore, queryCache, files]);
 
   useEffect(() => {
     loadStoredSession(tokenStore)

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { downloadBytes } from '../api/client';
+import { downloadFile } from '../api/client';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 
@@ -8,8 +8,10 @@ export const useShareDownload = () => {
   const { files } = useServices();
   const { showError } = useToast();
   return useMutation({
-    mutationFn: async ({ url, params, fileName, mimeType }) =>
-      files.shareFile({ bytes: await downloadBytes(url, params), fileName, mimeType }),
+    async mutationFn({ url, params, fileName, mimeType }) {
+      const uri = await downloadFile(files, { url, params, fileName });
+      await files.shareFile({ uri, fileName, mimeType });
+    },
     onError: showError,
   });
 };

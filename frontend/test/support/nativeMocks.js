@@ -30,6 +30,7 @@ jest.mock('expo-crypto', () => ({
 // The mock of the native font loader never lists a font, so each icon would load its own, outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-linking', () => ({ createURL: (path) => `chalklane:/${path}` }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'NativeMapView',
