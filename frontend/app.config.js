@@ -33,7 +33,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 export default {
   name: 'Chalklane',
   slug: 'chalklane',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: APP_SCHEME,
   platforms: ['android', 'ios'],
   orientation: 'portrait',

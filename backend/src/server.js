@@ -19,7 +19,7 @@ import { closeConnectionsOnShutdown } from './platform/http/shutdown.js';
 const MAX_JSON_BYTES = 256 * 1024;
 
 const openapi = {
-  info: { title: 'Chalklane API', version: '1.0.0' },
+  info: { title: 'Chalklane API', version: '1.1.0' },
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
 };
 

@@ -8,7 +8,7 @@ import { setUpBackend } from '../setUpBackend.js';
 const backend = await setUpBackend();
 
 /** The last migration of each released schema. */
-const RELEASED_SCHEMAS = { '1.0.0': '016' };
+const RELEASED_SCHEMAS = { '1.0.0': '016', '1.1.0': '018' };
 
 const revertMigrationsAfter = async (version) => {
   const options = { directory: MIGRATIONS_DIRECTORY };
