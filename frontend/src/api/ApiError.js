@@ -1,5 +1,6 @@
 export const DOWNLOAD_ERROR_CODE = 'ERR_DOWNLOAD';
 
+export const SESSION_ERROR = { code: 'unauthorized', message: 'Please sign in again' };
 const SERVER_ERROR = { code: 'server_error', message: 'Something went wrong. Please try again.' };
 const OFFLINE_ERROR = {
   code: 'offline',
@@ -8,7 +9,7 @@ const OFFLINE_ERROR = {
 
 /** For a reply whose body is not available, such as a refused download. */
 const ERRORS_BY_STATUS = {
-  401: { code: 'unauthorized', message: 'Please sign in again' },
+  401: SESSION_ERROR,
   404: { code: 'not_found', message: 'Not found' },
   429: { code: 'rate_limited', message: 'You have tried this too often. Please try again later.' },
 };
@@ -34,8 +35,9 @@ export class ApiError extends Error {
   /** Converts a rejection of axios. */
   static fromAxiosError({ code, response }) {
     if (response?.data?.error) return new ApiError(response.data.error, response.status);
-    if (response)
+    if (response) {
       return new ApiError(ERRORS_BY_STATUS[response.status] ?? SERVER_ERROR, response.status);
+    }
     return new ApiError(ERRORS_BY_AXIOS_CODE[code] ?? OFFLINE_ERROR);
   }
 }

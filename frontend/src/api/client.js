@@ -1,6 +1,6 @@
 import { AxiosError, create as createAxios } from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { ApiError, DOWNLOAD_ERROR_CODE } from './ApiError';
+import { ApiError, DOWNLOAD_ERROR_CODE, SESSION_ERROR } from './ApiError';
 
 const TIMEOUT_MS = 12_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -59,7 +59,7 @@ client.interceptors.response.use(
   ({ config, data }) => {
     // A read that outlasts its session must not refill the cache that signing out has emptied.
     if (config.method === 'get' && config.headers.Authorization && !isCurrentSession(config)) {
-      throw new ApiError({ code: 'unauthorized', message: 'Please sign in again' }, 401);
+      throw new ApiError(SESSION_ERROR, 401);
     }
     if (config.headers['Idempotency-Key'] === unconfirmedWrite?.key) unconfirmedWrite = null;
     return data;
