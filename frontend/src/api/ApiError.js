@@ -1,6 +1,7 @@
 export const DOWNLOAD_ERROR_CODE = 'ERR_DOWNLOAD';
 
 export const SESSION_ERROR = { code: 'unauthorized', message: 'Please sign in again' };
+export const NOT_FOUND_ERROR = { code: 'not_found', message: 'Not found' };
 const SERVER_ERROR = { code: 'server_error', message: 'Something went wrong. Please try again.' };
 const OFFLINE_ERROR = {
   code: 'offline',
@@ -10,7 +11,7 @@ const OFFLINE_ERROR = {
 /** For a reply whose body is not available, such as a refused download. */
 const ERRORS_BY_STATUS = {
   401: SESSION_ERROR,
-  404: { code: 'not_found', message: 'Not found' },
+  404: NOT_FOUND_ERROR,
   429: { code: 'rate_limited', message: 'You have tried this too often. Please try again later.' },
 };
 

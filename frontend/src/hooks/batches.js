@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { ApiError } from '../api/ApiError';
+import { ApiError, NOT_FOUND_ERROR } from '../api/ApiError';
 import * as batchesApi from '../api/batches';
 import { storePrefetchedData } from '../offline/prefetchedData';
 import { useInvalidatingMutation } from './queryHelpers';
@@ -38,9 +38,7 @@ export const useBatch = (batchId) => {
   const query = useBatches();
   const data = query.data?.items.find(({ id }) => id === batchId);
   const isMissing = !data && query.isSuccess && query.fetchStatus === 'idle';
-  const error = isMissing
-    ? new ApiError({ code: 'not_found', message: 'Not found' }, 404)
-    : query.error;
+  const error = isMissing ? new ApiError(NOT_FOUND_ERROR, 404) : query.error;
   return { ...query, data, error };
 };
 
